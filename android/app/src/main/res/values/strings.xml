@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">Chalkwhistle</string>
+</resources>
