@@ -17,7 +17,10 @@ export const lineupSchema = v.object({
   /** Copies of the players who are present, so that later squad edits do not change the match. */
   players: v.array(playerSchema),
   starterIds: v.array(idSchema),
+  /** In the order in which they were made. */
   substitutions: v.array(substitutionSchema),
+  /** Players who are off the pitch and will not come on again, for example after an injury. */
+  withdrawnIds: v.optional(v.array(idSchema)),
 });
 
 export type Substitution = v.InferOutput<typeof substitutionSchema>;
