@@ -1,0 +1,160 @@
+import type { Team } from '../shared/schema';
+import { hasGoalkeeper, listRoles } from './formations';
+import type { PitchPoint, TeamSize } from './schema';
+import { convertFromMetres, GOALKEEPER_ROLE, orientForTeam, type Slot } from './slots';
+
+export const SET_PLAYS = [
+  'attacking-corner',
+  'defending-corner',
+  'free-kick',
+  'goal-kick',
+] as const;
+
+export type SetPlay = (typeof SET_PLAYS)[number];
+
+export interface SetPlayLayout {
+  ball: PitchPoint;
+  slots: Record<Team, Slot[]>;
+}
+
+/** Metres from the kicking team's goal line, and metres to its right of the centre spot. */
+type Position = [distance: number, offset: number];
+
+/** Positions by role. A smaller team uses the positions of the roles that it has. */
+interface Restart {
+  ball: Position;
+  takerRole: number;
+  kickingTeam: Record<number, Position>;
+  opposingTeam: Record<number, Position>;
+}
+
+const CORNER: Restart = {
+  ball: [103.4, 32.4],
+  takerRole: 7,
+  kickingTeam: {
+    1: [20, 0],
+    2: [81, 15], // Edge of the area
+    3: [63, -8], // Cover
+    4: [63, 9], // Cover
+    5: [91, -3],
+    6: [91, 9.5], // Near post
+    7: [99.2, 31.2],
+    8: [81, -6], // Edge of the area
+    9: [91, 3],
+    10: [88, 25], // Short option
+    11: [91, -9.5], // Far post
+  },
+  opposingTeam: {
+    1: [102.2, 0],
+    2: [96.7, -2.5],
+    3: [102.2, 6], // Near post
+    4: [102.2, -6], // Far post
+    5: [96.7, 3.3],
+    6: [96.7, -8.3],
+    7: [85.5, 0], // Runners
+    8: [85, 9], // Edge of the area
+    9: [97.4, 9.5], // Near-post zone
+    10: [70, 1], // Outlet
+    11: [94, 19], // Short option
+  },
+};
+
+const FREE_KICK: Restart = {
+  ball: [80.5, 8],
+  takerRole: 7,
+  kickingTeam: {
+    1: [20, 0],
+    2: [76, 24], // Overlap
+    3: [62, -9], // Cover
+    4: [62, 8], // Cover
+    5: [85, -13],
+    6: [85, -24],
+    7: [76.5, 9.8],
+    8: [73, -7], // Rebound
+    9: [85, -7.3],
+    10: [76.5, 4], // Second taker
+    11: [85, -18.6],
+  },
+  opposingTeam: {
+    1: [102.2, -1],
+    2: [90.5, -9],
+    3: [90.5, 20], // Overlap
+    4: [90.5, -20.2],
+    5: [90.5, -14.6],
+    6: [90.5, -3.4],
+    7: [90, 7.8], // Wall
+    8: [90, 13.3], // Wall
+    9: [90, 2.3], // Wall
+    10: [67, 0], // Outlet
+    11: [79, -14], // Rebound
+  },
+};
+
+/** The opponents stand behind the build-out line, so the layout is legal with or without it. */
+const GOAL_KICK: Restart = {
+  ball: [5.5, 4],
+  takerRole: GOALKEEPER_ROLE,
+  kickingTeam: {
+    1: [2.8, 0.6],
+    2: [17, 26],
+    3: [17, -26],
+    4: [23, 0],
+    5: [7, 15],
+    6: [7, -15],
+    7: [44, 27],
+    8: [30, -11],
+    9: [50, 2],
+    10: [42, 9],
+    11: [44, -27],
+  },
+  opposingTeam: {
+    1: [95, 0],
+    2: [54, -18],
+    3: [54, 20],
+    4: [46, -8],
+    5: [58, -5],
+    6: [58, 7],
+    7: [37.5, -20],
+    8: [48, 14],
+    9: [37.5, 3],
+    10: [37.5, -6],
+    11: [37.5, 20],
+  },
+};
+
+const RESTARTS: Record<SetPlay, { restart: Restart; kickingTeam: Team }> = {
+  'attacking-corner': { restart: CORNER, kickingTeam: 'home' },
+  'defending-corner': { restart: CORNER, kickingTeam: 'away' },
+  'free-kick': { restart: FREE_KICK, kickingTeam: 'home' },
+  'goal-kick': { restart: GOAL_KICK, kickingTeam: 'home' },
+};
+
+/** The role that takes a goal kick in a format without goalkeepers. */
+const LAST_DEFENDER_ROLE = 2;
+
+function getKickingPositions(restart: Restart, teamSize: TeamSize): Record<number, Position> {
+  const takerPosition = restart.kickingTeam[restart.takerRole];
+  const isTakerMissing = restart.takerRole === GOALKEEPER_ROLE && !hasGoalkeeper(teamSize);
+  return isTakerMissing && takerPosition
+    ? { ...restart.kickingTeam, [LAST_DEFENDER_ROLE]: takerPosition }
+    : restart.kickingTeam;
+}
+
+/** Returns the positions of the ball and of both teams at the start of setPlay. */
+export function getSetPlayLayout(setPlay: SetPlay, teamSize: TeamSize): SetPlayLayout {
+  const { restart, kickingTeam } = RESTARTS[setPlay];
+  const roles = listRoles(teamSize);
+  const convertPosition = (position: Position): PitchPoint =>
+    orientForTeam(convertFromMetres(...position), kickingTeam);
+  const createSlots = (team: Team): Slot[] => {
+    const positions =
+      team === kickingTeam ? getKickingPositions(restart, teamSize) : restart.opposingTeam;
+    return Object.entries(positions)
+      .map(([role, position]) => ({ role: Number(role), ...convertPosition(position) }))
+      .filter(slot => roles.includes(slot.role));
+  };
+  return {
+    ball: convertPosition(restart.ball),
+    slots: { home: createSlots('home'), away: createSlots('away') },
+  };
+}

@@ -1,0 +1,72 @@
+import { PITCH_LENGTH_METRES, PITCH_WIDTH_METRES } from '../geometry/pitch';
+import type { Team } from '../shared/schema';
+import type { PitchPoint, Token } from './schema';
+
+/** A position for one role. A role is named by its traditional shirt number, such as 9. */
+export interface Slot extends PitchPoint {
+  role: number;
+}
+
+export const GOALKEEPER_ROLE = 1;
+
+/** 0.001 of the pitch length is about 10 cm. */
+const COORDINATE_FACTOR = 1000;
+
+export function roundCoordinate(value: number): number {
+  return Math.round(value * COORDINATE_FACTOR) / COORDINATE_FACTOR;
+}
+
+/** Converts metres from the home goal line and metres to the right of the centre spot. */
+export function convertFromMetres(distance: number, offset: number): PitchPoint {
+  return {
+    x: roundCoordinate(distance / PITCH_LENGTH_METRES),
+    y: roundCoordinate(0.5 + offset / PITCH_WIDTH_METRES),
+  };
+}
+
+/** Turns a point of the home team by 180° for the away team, so that right stays right. */
+export function orientForTeam<Point extends PitchPoint>(point: Point, team: Team): Point {
+  return team === 'home'
+    ? point
+    : { ...point, x: roundCoordinate(1 - point.x), y: roundCoordinate(1 - point.y) };
+}
+
+/** The id records the role that a token was created for, so the role survives renumbering. */
+export function getRoleId(team: Team, role: number): string {
+  return `${team === 'home' ? 'h' : 'a'}${role}`;
+}
+
+/**
+ * Pairs the tokens of team with slots: by role id, then by shirt number, then in order.
+ * A slot is missing from the result if there are fewer tokens than slots.
+ */
+export function assignSlots(tokens: Token[], team: Team, slots: Slot[]): Map<Slot, Token> {
+  const matchers: ((token: Token, slot: Slot) => boolean)[] = [
+    (token, slot) => token.id === getRoleId(team, slot.role),
+    (token, slot) => token.number === slot.role,
+    () => true,
+  ];
+  const unassignedTokens = new Set(tokens.filter(token => token.team === team));
+  const tokensBySlot = new Map<Slot, Token>();
+  for (const isMatch of matchers) {
+    for (const slot of slots.filter(candidate => !tokensBySlot.has(candidate))) {
+      const token = [...unassignedTokens].find(candidate => isMatch(candidate, slot));
+      if (token) {
+        tokensBySlot.set(slot, token);
+        unassignedTokens.delete(token);
+      }
+    }
+  }
+  return tokensBySlot;
+}
+
+/** Moves the tokens of team to slots. Tokens without a slot keep their positions. */
+export function moveTokensToSlots(tokens: Token[], team: Team, slots: Slot[]): Token[] {
+  const slotsById = new Map(
+    [...assignSlots(tokens, team, slots)].map(([slot, token]) => [token.id, slot]),
+  );
+  return tokens.map(token => {
+    const slot = slotsById.get(token.id);
+    return slot ? { ...token, x: slot.x, y: slot.y } : token;
+  });
+}
