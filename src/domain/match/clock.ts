@@ -1,0 +1,145 @@
+import { clearMinutes, limitSubstitutionTimes } from '../lineup/minutes';
+import type { IntegerRange } from '../text/fields';
+import { getPeriod, getPeriodLengthMinutes, isExtraTimePeriod } from './periods';
+import { PERIODS, type Match, type Period } from './schema';
+
+export const SECOND_MS = 1_000;
+export const MINUTE_MS = 60_000;
+export const CLOCK_MINUTES_RANGE: IntegerRange = { min: 0, max: 999 };
+export const CLOCK_SECONDS_RANGE: IntegerRange = { min: 0, max: 59 };
+export const MAX_DISPLAYED_MS = joinDuration(CLOCK_MINUTES_RANGE.max, CLOCK_SECONDS_RANGE.max);
+
+export type ClockState = Pick<Match, 'status' | 'elapsedMs' | 'runningSince'>;
+
+/** Returns nowMs − runningSince, or 0 if the device clock was set back before runningSince. */
+function getRunningMs({ status, runningSince }: ClockState, nowMs: number): number {
+  return status === 'live' && runningSince !== null ? Math.max(0, nowMs - runningSince) : 0;
+}
+
+/** Returns the total playing time at nowMs. It is never less than match.elapsedMs. */
+export function getElapsedMs(match: ClockState, nowMs: number): number {
+  return match.elapsedMs + getRunningMs(match, nowMs);
+}
+
+/** Returns the playing time of the selected period at nowMs. */
+export function getPeriodElapsedMs(match: Match, nowMs: number): number {
+  return match.periodElapsedMs[getPeriod(match)] + getRunningMs(match, nowMs);
+}
+
+/** Adds the running interval to elapsedMs and the selected period. A live match stays live. */
+function foldRunningTime(match: Match, nowMs: number): Match {
+  return {
+    ...match,
+    elapsedMs: getElapsedMs(match, nowMs),
+    periodElapsedMs: {
+      ...match.periodElapsedMs,
+      [getPeriod(match)]: getPeriodElapsedMs(match, nowMs),
+    },
+    runningSince: match.status === 'live' ? nowMs : null,
+  };
+}
+
+/** Changes paused to live. Returns any other match unchanged. */
+export function startMatch(match: Match, nowMs: number): Match {
+  return match.status === 'paused' ? { ...match, status: 'live', runningSince: nowMs } : match;
+}
+
+/** Changes live to paused. Returns any other match unchanged. */
+export function pauseMatch(match: Match, nowMs: number): Match {
+  if (match.status !== 'live') {
+    return match;
+  }
+  return { ...foldRunningTime(match, nowMs), status: 'paused', runningSince: null };
+}
+
+/** Changes live or paused to finished, pausing the clock first. */
+export function finishMatch(match: Match, nowMs: number): Match {
+  return match.status === 'finished' ? match : { ...pauseMatch(match, nowMs), status: 'finished' };
+}
+
+/** Changes finished to paused. The caller ensures that no other match is unfinished. */
+export function reopenMatch(match: Match): Match {
+  return match.status === 'finished' ? { ...match, status: 'paused' } : match;
+}
+
+/** Pauses an unfinished match at 00:00 and clears minutes played. Events and half are kept. */
+export function resetClock(match: Match): Match {
+  if (match.status === 'finished') {
+    return match;
+  }
+  return {
+    ...match,
+    status: 'paused',
+    elapsedMs: 0,
+    runningSince: null,
+    periodElapsedMs: { 1: 0, 2: 0, ET1: 0, ET2: 0 },
+    lineup: match.lineup && clearMinutes(match.lineup),
+  };
+}
+
+/**
+ * Corrects the clock to read elapsedMs at nowMs; a live match keeps running. The difference is
+ * applied to period. A reduction that exceeds its time continues in the other periods, last first.
+ */
+export function setElapsedMs(
+  match: Match,
+  elapsedMs: number,
+  nowMs: number,
+  period: Period = getPeriod(match),
+): Match {
+  const foldedMatch = foldRunningTime(match, nowMs);
+  const periodElapsedMs = { ...foldedMatch.periodElapsedMs };
+  const otherPeriods = PERIODS.filter(otherPeriod => otherPeriod !== period).reverse();
+  let remainingMs = elapsedMs - foldedMatch.elapsedMs;
+  for (const adjustedPeriod of [period, ...otherPeriods]) {
+    const adjustmentMs = Math.max(remainingMs, -periodElapsedMs[adjustedPeriod]);
+    periodElapsedMs[adjustedPeriod] += adjustmentMs;
+    remainingMs -= adjustmentMs;
+  }
+  const lineup = match.lineup && limitSubstitutionTimes(match.lineup, elapsedMs);
+  return { ...foldedMatch, elapsedMs, periodElapsedMs, lineup };
+}
+
+/** Selects the period to which time accrues from nowMs. The elapsed time does not change. */
+export function selectPeriod(match: Match, period: Period, nowMs: number): Match {
+  if (period === getPeriod(match)) {
+    return match;
+  }
+  const foldedMatch = foldRunningTime(match, nowMs);
+  return isExtraTimePeriod(period)
+    ? { ...foldedMatch, half: 'ET', extraTimePeriod: period }
+    : { ...foldedMatch, half: period };
+}
+
+/** Returns the second half of normal or extra time if match is paused at the end of the first. */
+export function getOfferedPeriod(match: Match): '2' | 'ET2' | null {
+  const period = getPeriod(match);
+  const lengthMs = getPeriodLengthMinutes(match, period) * MINUTE_MS;
+  if (match.status !== 'paused' || match.periodElapsedMs[period] < lengthMs) {
+    return null;
+  }
+  return ({ 1: '2', 2: null, ET1: 'ET2', ET2: null } as const)[period];
+}
+
+export function startPeriod(match: Match, period: Period, nowMs: number): Match {
+  return startMatch(selectPeriod(match, period, nowMs), nowMs);
+}
+
+export function joinDuration(minutes: number, seconds: number): number {
+  return minutes * MINUTE_MS + seconds * SECOND_MS;
+}
+
+/** Returns the whole minutes and seconds of durationMs, capped at 999:59. */
+export function splitDuration(durationMs: number): { minutes: number; seconds: number } {
+  const cappedMs = Math.min(durationMs, MAX_DISPLAYED_MS);
+  return {
+    minutes: Math.floor(cappedMs / MINUTE_MS),
+    seconds: Math.floor((cappedMs % MINUTE_MS) / SECOND_MS),
+  };
+}
+
+/** Returns mm:ss, for example "07:05", capped at "999:59". */
+export function formatClock(durationMs: number): string {
+  const { minutes, seconds } = splitDuration(durationMs);
+  return `${String(minutes).padStart(2, '0')}:${String(seconds).padStart(2, '0')}`;
+}

@@ -1,0 +1,75 @@
+import type { Team } from '../shared/schema';
+import { createSearchKey } from '../text/text';
+import { getGoals, isGoal } from './events';
+import { compareMatchTimes, formatMatchTime } from './matchTime';
+import type { Score } from './result';
+import type { Goal, GoalKind, Match, MatchEvent, PeriodLengths } from './schema';
+
+export interface TimelineEntry {
+  event: MatchEvent;
+  /** The running score after event. */
+  score: Score;
+}
+
+const GOAL_KIND_SUFFIXES: Record<GoalKind, string> = {
+  regular: '',
+  penalty: '(pen)',
+  'own-goal': '(og)',
+};
+
+/** Returns a copy in match order. Events of the same minute keep their recorded order. */
+export function sortEvents<Event extends MatchEvent>(events: Event[]): Event[] {
+  return [...events].sort((first, second) => compareMatchTimes(first.time, second.time));
+}
+
+/** Returns every event with its running score, newest first. */
+export function getTimeline(match: Pick<Match, 'events'>): TimelineEntry[] {
+  const score: Score = { home: 0, away: 0 };
+  const entries: TimelineEntry[] = [];
+  for (const event of sortEvents(match.events)) {
+    score[event.team] += Number(isGoal(event));
+    entries.push({ event, score: { ...score } });
+  }
+  return entries.reverse();
+}
+
+/** Returns for example "12′" or "60′ (pen)"; empty for a regular goal whose time is unknown. */
+function formatGoalTime(goal: Goal, lengths: PeriodLengths): string {
+  const time = goal.time === null ? '' : formatMatchTime(goal.time, lengths);
+  return `${time} ${GOAL_KIND_SUFFIXES[goal.goalKind]}`.trim();
+}
+
+/** Returns for example "Ruby 12′" or "45+1′ (og)"; empty if scorer and time are unknown. */
+export function formatGoal(goal: Goal, lengths: PeriodLengths): string {
+  return `${goal.player?.name ?? ''} ${formatGoalTime(goal, lengths)}`.trim();
+}
+
+/** Returns a key that is equal for the goals of one scorer, and for goals without a scorer. */
+function getScorerKey({ player, goalKind }: Goal): string {
+  if (player === null) {
+    return '';
+  }
+  return `${goalKind === 'own-goal'}:${player.playerId ?? createSearchKey(player.name)}`;
+}
+
+function formatScorerSummary(goals: Goal[], lengths: PeriodLengths): string {
+  const name = goals[0]?.player?.name ?? '';
+  const times = goals.map(goal => formatGoalTime(goal, lengths)).filter(time => time !== '');
+  const goalCount = name !== '' && goals.length > Math.max(1, times.length) && `×${goals.length}`;
+  return [name, goalCount, times.join(', ')].filter(Boolean).join(' ');
+}
+
+/**
+ * Returns one line per scorer of team, ordered by first goal: "Ruby 12′, 60′ (pen)". Goals without
+ * a scorer share one line of minutes, and a scorer with untimed goals gets a count: "Ava ×2".
+ */
+export function getScorerSummaries(match: Match, team: Team): string[] {
+  const goalsByScorer = new Map<string, Goal[]>();
+  for (const goal of sortEvents(getGoals(match, team))) {
+    const scorerKey = getScorerKey(goal);
+    goalsByScorer.set(scorerKey, [...(goalsByScorer.get(scorerKey) ?? []), goal]);
+  }
+  return Array.from(goalsByScorer.values(), goals => formatScorerSummary(goals, match)).filter(
+    summary => summary !== '',
+  );
+}
