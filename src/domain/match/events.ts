@@ -5,6 +5,7 @@ import {
   SCORE_RANGE,
   type CardEvent,
   type Goal,
+  type GoalKind,
   type Match,
   type MatchEvent,
   type MatchTime,
@@ -20,9 +21,8 @@ export function getGoals(match: Match, team: Team): Goal[] {
 }
 
 /** Returns the team of event.player, which for an own goal is not the team that it counts for. */
-export function getPlayerTeam(event: MatchEvent): Team {
-  const isOwnGoal = isGoal(event) && event.goalKind === 'own-goal';
-  return isOwnGoal ? getOpposingTeam(event.team) : event.team;
+export function getPlayerTeam(event: { team: Team; goalKind?: GoalKind }): Team {
+  return event.goalKind === 'own-goal' ? getOpposingTeam(event.team) : event.team;
 }
 
 function createGoal(id: string, team: Team, time: MatchTime | null): Goal {
