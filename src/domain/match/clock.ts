@@ -11,19 +11,22 @@ export const MAX_DISPLAYED_MS = joinDuration(CLOCK_MINUTES_RANGE.max, CLOCK_SECO
 
 export type ClockState = Pick<Match, 'status' | 'elapsedMs' | 'runningSince'>;
 
-/** Returns nowMs − runningSince, or 0 if the device clock was set back before runningSince. */
-function getRunningMs({ status, runningSince }: ClockState, nowMs: number): number {
-  return status === 'live' && runningSince !== null ? Math.max(0, nowMs - runningSince) : 0;
+/**
+ * Returns the playing time at nowMs. It is never less than elapsedMs, also if the device clock
+ * was set back before runningSince.
+ */
+export function getElapsedMs(
+  { status, elapsedMs, runningSince }: ClockState,
+  nowMs: number,
+): number {
+  const runningMs = status === 'live' && runningSince !== null ? nowMs - runningSince : 0;
+  return elapsedMs + Math.max(0, runningMs);
 }
 
-/** Returns the total playing time at nowMs. It is never less than match.elapsedMs. */
-export function getElapsedMs(match: ClockState, nowMs: number): number {
-  return match.elapsedMs + getRunningMs(match, nowMs);
-}
-
-/** Returns the playing time of the selected period at nowMs. */
-export function getPeriodElapsedMs(match: Match, nowMs: number): number {
-  return match.periodElapsedMs[getPeriod(match)] + getRunningMs(match, nowMs);
+/** Returns a clock that counts only the selected period of match. */
+export function getPeriodClock(match: Match): ClockState {
+  const { status, runningSince, periodElapsedMs } = match;
+  return { status, runningSince, elapsedMs: periodElapsedMs[getPeriod(match)] };
 }
 
 /** Adds the running interval to elapsedMs and the selected period. A live match stays live. */
@@ -33,7 +36,7 @@ function foldRunningTime(match: Match, nowMs: number): Match {
     elapsedMs: getElapsedMs(match, nowMs),
     periodElapsedMs: {
       ...match.periodElapsedMs,
-      [getPeriod(match)]: getPeriodElapsedMs(match, nowMs),
+      [getPeriod(match)]: getElapsedMs(getPeriodClock(match), nowMs),
     },
     runningSince: match.status === 'live' ? nowMs : null,
   };

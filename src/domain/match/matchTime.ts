@@ -1,5 +1,5 @@
 import { convertToAsciiDigits, type FieldResult } from '../text/fields';
-import { getPeriodElapsedMs, splitDuration } from './clock';
+import { getElapsedMs, getPeriodClock, splitDuration } from './clock';
 import {
   getPeriod,
   getPeriodEndMinute,
@@ -11,10 +11,14 @@ import { PERIODS, type Match, type MatchTime, type Period, type PeriodLengths } 
 /** A minute and optional added time, each with an optional prime or apostrophe: 45′ + 2′. */
 const MATCH_TIME_PATTERN = /^(\d{1,3})\s*['’′]?\s*(?:[+＋]\s*(\d{1,3})\s*['’′]?)?$/;
 
-/** Returns the minute in progress at nowMs: 17:20 of a period is its minute 18. */
+/** Returns the minute in progress after periodElapsedMs: 17:20 of a period is its minute 18. */
+export function createMatchTime(period: Period, periodElapsedMs: number): MatchTime {
+  return { period, minute: splitDuration(periodElapsedMs).minutes + 1 };
+}
+
+/** Returns the minute of the selected period that is in progress at nowMs. */
 export function getMatchTime(match: Match, nowMs: number): MatchTime {
-  const { minutes } = splitDuration(getPeriodElapsedMs(match, nowMs));
-  return { period: getPeriod(match), minute: minutes + 1 };
+  return createMatchTime(getPeriod(match), getElapsedMs(getPeriodClock(match), nowMs));
 }
 
 /** Returns time without the prime, for example "23" or "45+2". parseMatchTime reads this form. */

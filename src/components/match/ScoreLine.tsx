@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Text } from '../../design-system';
+import { getTeamName } from '../../domain/match/match';
+import { formatScore, getMatchScore } from '../../domain/match/result';
+import type { Match } from '../../domain/match/schema';
+import type { Team } from '../../domain/shared/schema';
+
+interface ScoreLineProps {
+  match: Pick<Match, 'homeName' | 'awayName' | 'homeScore' | 'awayScore'>;
+  scoreFontSize: number;
+}
+
+/** The score between both team names, for a scorePanel background. Long names wrap and truncate. */
+export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElement {
+  function renderName(team: Team): ReactElement {
+    return (
+      <Text
+        variant="rowTitle"
+        color="onScorePanel"
+        align={team === 'home' ? 'left' : 'right'}
+        numberOfLines={2}
+        style={styles.name}
+      >
+        {getTeamName(match, team)}
+      </Text>
+    );
+  }
+
+  return (
+    <View style={styles.line}>
+      {renderName('home')}
+      <Text
+        variant="number"
+        color="onScorePanel"
+        maxFontSizeMultiplier={1}
+        style={{ fontSize: scoreFontSize }}
+      >
+        {formatScore(getMatchScore(match))}
+      </Text>
+      {renderName('away')}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  name: { flex: 1 },
+});

@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  Icon,
+  radii,
+  spacing,
+  teamAccentColors,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../design-system';
+import type { Team } from '../../domain/shared/schema';
+
+const TIME_COLUMN_WIDTH = 52;
+const MAX_TIME_COLUMN_SCALE = 1.3;
+
+interface TimelineRowProps {
+  time: string;
+  /** Null for a row that concerns both teams. */
+  team: Team | null;
+  title: string;
+  /** Draws title as a link. */
+  isTitleAction?: boolean;
+  description: string | null;
+  trailing: ReactNode;
+  accessibleName: string;
+  testID: string;
+  onPress(): void;
+}
+
+/** The layout that the rows of a timeline share. */
+export function TimelineRow({
+  time,
+  team,
+  title,
+  isTitleAction = false,
+  description,
+  trailing,
+  accessibleName,
+  testID,
+  onPress,
+}: TimelineRowProps): ReactElement {
+  const styles = useStyles();
+  const { fontScale } = useWindowLayout();
+  const minWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
+  return (
+    <Touchable
+      aria-label={accessibleName}
+      testID={testID}
+      style={styles.row}
+      pressedStyle={styles.pressedRow}
+      onPress={onPress}
+    >
+      <Text variant="number" style={[styles.time, { minWidth }]}>
+        {time}
+      </Text>
+      <View style={[styles.teamBar, team && { backgroundColor: teamAccentColors[team] }]} />
+      <View style={styles.texts}>
+        <Text variant="bodyStrong" color={isTitleAction ? 'primary' : 'text'} numberOfLines={1}>
+          {title}
+        </Text>
+        {description !== null && (
+          <Text variant="caption" color="textSubdued" numberOfLines={1}>
+            {description}
+          </Text>
+        )}
+      </View>
+      {trailing}
+      <Icon name="forward" size={16} color="textSubdued" />
+    </Touchable>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    paddingVertical: spacing.xs,
+  },
+  pressedRow: { backgroundColor: colors.surfaceMuted },
+  time: { fontSize: 20 },
+  teamBar: { width: 4, height: 22, borderRadius: radii.pill, backgroundColor: colors.divider },
+  texts: { flex: 1, paddingLeft: spacing.xs },
+}));
