@@ -1,8 +1,6 @@
 import type { Player } from '../squad/schema';
 import type { Lineup } from './schema';
 
-const MS_PER_MINUTE = 60_000;
-
 export interface PlayingTime {
   player: Player;
   playedMs: number;
@@ -48,11 +46,6 @@ export function getPlayingTimes(lineup: Lineup, elapsedMs: number): PlayingTime[
     playedMs: playedMsById.get(player.id) ?? 0,
     isOnPitch: onPitchIds.has(player.id),
   }));
-}
-
-/** Returns the completed minutes of playedMs, as the match clock counts them. */
-export function getWholeMinutes(playedMs: number): number {
-  return Math.floor(playedMs / MS_PER_MINUTE);
 }
 
 /** Returns lineup for a clock that is reset to 0: the players now on the pitch become starters. */

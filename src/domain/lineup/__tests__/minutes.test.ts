@@ -1,5 +1,5 @@
 import { createLineupFixture, createSubstitutionFixture } from '../../../../test/fixtures/lineup';
-import { clearMinutes, getPlayingTimes, getWholeMinutes, limitSubstitutionTimes } from '../minutes';
+import { clearMinutes, getPlayingTimes, limitSubstitutionTimes } from '../minutes';
 import type { Lineup } from '../schema';
 
 function getMinutesById(lineup: Lineup, minute: number) {
@@ -54,12 +54,6 @@ describe('getPlayingTimes', () => {
     });
 
     expect(getMinutesById(lineup, 20)).toEqual({ maya: 20, ruby: 20, ava: 0, priya: 0 });
-  });
-});
-
-describe('getWholeMinutes', () => {
-  it('rounds down, like the match clock', () => {
-    expect(getWholeMinutes(119_999)).toBe(1);
   });
 });
 

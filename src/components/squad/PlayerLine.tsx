@@ -1,0 +1,50 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing, Text } from '../../design-system';
+import type { Team } from '../../domain/shared/schema';
+import type { PlayerDetails } from '../../domain/squad/playerForm';
+import { ShirtNumber } from './ShirtNumber';
+
+interface PlayerLineProps {
+  player: PlayerDetails;
+  team?: Team;
+  /** Drawn after the name, or beneath it if there is no room. */
+  badge?: ReactNode;
+  /** Drawn at the right edge. */
+  children?: ReactNode;
+}
+
+/** The content of a player's row in a ListGroup. */
+export function PlayerLine({ player, team, badge, children }: PlayerLineProps): ReactElement {
+  return (
+    <View style={styles.line}>
+      <ShirtNumber number={player.number} team={team} />
+      <View style={styles.identity}>
+        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+          {player.name}
+        </Text>
+        {badge}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  identity: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
+  name: { flexShrink: 1 },
+});
