@@ -1,4 +1,5 @@
-import { PITCH_LENGTH_METRES, PITCH_WIDTH_METRES } from '../geometry/pitch';
+import { PITCH_WIDTH_METRES } from '../geometry/pitch';
+import { convertToPitchPoint, roundPitchPoint } from '../geometry/vector';
 import type { Team } from '../shared/schema';
 import type { PitchPoint, Token } from './schema';
 
@@ -9,26 +10,16 @@ export interface Slot extends PitchPoint {
 
 export const GOALKEEPER_ROLE = 1;
 
-/** 0.001 of the pitch length is about 10 cm. */
-const COORDINATE_FACTOR = 1000;
-
-export function roundCoordinate(value: number): number {
-  return Math.round(value * COORDINATE_FACTOR) / COORDINATE_FACTOR;
-}
-
 /** Converts metres from the home goal line and metres to the right of the centre spot. */
 export function convertFromMetres(distance: number, offset: number): PitchPoint {
-  return {
-    x: roundCoordinate(distance / PITCH_LENGTH_METRES),
-    y: roundCoordinate(0.5 + offset / PITCH_WIDTH_METRES),
-  };
+  return roundPitchPoint(convertToPitchPoint({ x: distance, y: PITCH_WIDTH_METRES / 2 + offset }));
 }
 
 /** Turns a point of the home team by 180° for the away team, so that right stays right. */
 export function orientForTeam<Point extends PitchPoint>(point: Point, team: Team): Point {
   return team === 'home'
     ? point
-    : { ...point, x: roundCoordinate(1 - point.x), y: roundCoordinate(1 - point.y) };
+    : { ...point, ...roundPitchPoint({ x: 1 - point.x, y: 1 - point.y }) };
 }
 
 /** The id records the role that a token was created for, so the role survives renumbering. */
@@ -58,15 +49,4 @@ export function assignSlots(tokens: Token[], team: Team, slots: Slot[]): Map<Slo
     }
   }
   return tokensBySlot;
-}
-
-/** Moves the tokens of team to slots. Tokens without a slot keep their positions. */
-export function moveTokensToSlots(tokens: Token[], team: Team, slots: Slot[]): Token[] {
-  const slotsById = new Map(
-    [...assignSlots(tokens, team, slots)].map(([slot, token]) => [token.id, slot]),
-  );
-  return tokens.map(token => {
-    const slot = slotsById.get(token.id);
-    return slot ? { ...token, x: slot.x, y: slot.y } : token;
-  });
 }
