@@ -1,0 +1,9 @@
+export { BoardView, type BoardViewHandle } from './BoardView';
+export type { PieceAccessibility } from './layers/PieceLayer';
+export {
+  PlaybackControls,
+  PlaybackOptions,
+  PlayButton,
+  StepSelector,
+} from './playback/PlaybackControls';
+export { usePlayback, type Playback } from './playback/usePlayback';

@@ -1,0 +1,145 @@
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import {
+  createThemedStyles,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  Touchable,
+  useReducedMotion,
+} from '../../../design-system';
+import type { Playback } from './usePlayback';
+
+const GAP = 6;
+const STEP_INTERVAL = sizes.touchTarget + GAP;
+
+interface PlaybackProps {
+  playback: Playback;
+}
+
+export function PlayButton({ playback }: PlaybackProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable
+      testID="step-play"
+      aria-label={playback.isPlaying ? 'Pause' : 'Play'}
+      isDisabled={!playback.canPlay}
+      style={[styles.button, styles.playButton]}
+      onPress={playback.togglePlaying}
+    >
+      <Icon name={playback.isPlaying ? 'pause' : 'play'} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+/** One button per step, in a row that scrolls to keep the selected step in view. */
+export function StepSelector({ playback }: PlaybackProps): ReactElement {
+  const styles = useStyles();
+  const { stepIndex, stepCount, selectStep } = playback;
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const [contentWidth, setContentWidth] = useState(0);
+  const isMotionReduced = useReducedMotion();
+
+  useEffect(() => {
+    const centredOffset = stepIndex * STEP_INTERVAL + (sizes.touchTarget - viewportWidth) / 2;
+    const offset = Math.max(0, Math.min(centredOffset, contentWidth - viewportWidth));
+    scrollViewRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
+  }, [stepIndex, viewportWidth, contentWidth, isMotionReduced]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.stepScrollView}
+      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
+      onContentSizeChange={setContentWidth}
+    >
+      <View role="radiogroup" aria-label="Steps" style={styles.row}>
+        {Array.from({ length: stepCount }, (_, index) => (
+          <Touchable
+            key={index}
+            role="radio"
+            aria-label={`Step ${index + 1}`}
+            aria-checked={index === stepIndex}
+            style={[styles.button, index === stepIndex && styles.selectedButton]}
+            onPress={() => selectStep(index)}
+          >
+            <Text variant="control" color={index === stepIndex ? 'background' : 'text'}>
+              {index + 1}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+/** The speed and loop buttons. */
+export function PlaybackOptions({ playback }: PlaybackProps): ReactElement {
+  const styles = useStyles();
+  const { speed, isLooping } = playback;
+  return (
+    <View style={styles.row}>
+      <Touchable
+        aria-label={`Speed ${speed}×`}
+        style={[styles.button, styles.optionButton]}
+        onPress={playback.selectNextSpeed}
+      >
+        <Text variant="control">{speed}×</Text>
+      </Touchable>
+      <Touchable
+        role="switch"
+        aria-label="Loop"
+        aria-checked={isLooping}
+        style={[styles.button, styles.optionButton, isLooping && styles.selectedButton]}
+        onPress={playback.toggleLooping}
+      >
+        <Icon name="loop" size={20} color={isLooping ? 'background' : 'text'} />
+      </Touchable>
+    </View>
+  );
+}
+
+interface PlaybackControlsProps extends PlaybackProps {
+  /** Step actions. They replace the speed and loop buttons while playback is stopped. */
+  children?: ReactNode;
+}
+
+/** A 44-point row: Play, the steps, then speed and loop. */
+export function PlaybackControls({ playback, children }: PlaybackControlsProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <PlayButton playback={playback} />
+      <StepSelector playback={playback} />
+      {children && !playback.transition ? (
+        children
+      ) : (
+        <View style={styles.trailingOptions}>
+          <PlaybackOptions playback={playback} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
+  stepScrollView: { flexGrow: 0, flexShrink: 1 },
+  trailingOptions: { flexGrow: 1, alignItems: 'flex-end', paddingLeft: spacing.xs },
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: sizes.border,
+    borderColor: colors.divider,
+    borderRadius: radii.sm,
+    backgroundColor: colors.surface,
+  },
+  optionButton: { borderRadius: radii.pill },
+  playButton: { borderColor: colors.outline, backgroundColor: colors.primary },
+  selectedButton: { borderColor: colors.text, backgroundColor: colors.text },
+}));
