@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import '@shopify/flash-list/jestSetup';
 
 fc.configureGlobal({ seed: 20270111, numRuns: 100 });
 

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  Icon,
+  pitchColors,
+  PressableCard,
+  radii,
+  sizes,
+  spacing,
+  Text,
+} from '../../design-system';
+
+export function BoardCard({ onPress }: { onPress(): void }): ReactElement {
+  const styles = useStyles();
+  return (
+    <PressableCard label="Tactics Board" style={styles.card} testID="open-board" onPress={onPress}>
+      <View style={styles.picture} />
+      <View style={styles.caption}>
+        <View style={styles.texts}>
+          <Text variant="title">Tactics Board</Text>
+          <Text variant="caption" color="textSubdued">
+            Draw formations and set plays
+          </Text>
+        </View>
+        <View style={styles.iconBox}>
+          <Icon name="edit" color="onPrimary" />
+        </View>
+      </View>
+    </PressableCard>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  card: { flexGrow: 1 },
+  picture: {
+    flexGrow: 1,
+    minHeight: 48,
+    overflow: 'hidden',
+    backgroundColor: pitchColors.surround,
+  },
+  caption: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: sizes.border,
+    borderTopColor: colors.outline,
+  },
+  texts: { flex: 1 },
+  iconBox: {
+    padding: 9,
+    borderWidth: sizes.border,
+    borderColor: colors.outline,
+    borderRadius: radii.sm,
+    backgroundColor: colors.primary,
+  },
+}));

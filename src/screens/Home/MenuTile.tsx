@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Icon,
+  PressableCard,
+  spacing,
+  Text,
+  useWindowLayout,
+  type IconName,
+} from '../../design-system';
+
+interface MenuTileProps {
+  icon: IconName;
+  title: string;
+  caption: string;
+  isHighlighted?: boolean;
+  testID: string;
+  onPress(): void;
+}
+
+export function MenuTile({
+  icon,
+  title,
+  caption,
+  isHighlighted = false,
+  testID,
+  onPress,
+}: MenuTileProps): ReactElement {
+  const { isShort, isTablet } = useWindowLayout();
+  const color = isHighlighted ? 'onHighlight' : 'text';
+  return (
+    <PressableCard
+      label={title}
+      background={isHighlighted ? 'highlight' : 'surface'}
+      style={styles.tile}
+      contentStyle={[
+        styles.content,
+        isShort && styles.shortContent,
+        isTablet && styles.tabletContent,
+      ]}
+      testID={testID}
+      onPress={onPress}
+    >
+      <View style={styles.icon}>
+        <Icon name={icon} size={isTablet ? 40 : 28} color={color} />
+      </View>
+      <View>
+        <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+          {title}
+        </Text>
+        <Text variant="caption" color={isHighlighted ? 'onHighlight' : 'textSubdued'}>
+          {caption}
+        </Text>
+      </View>
+    </PressableCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1 },
+  content: { justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
+  shortContent: { gap: 0, paddingVertical: spacing.sm },
+  tabletContent: { gap: spacing.xxl, padding: spacing.xl },
+  icon: { alignSelf: 'flex-start' },
+});

@@ -1,0 +1,17 @@
+import { formatCount } from '../../domain/text/text';
+import { useLaunchStore, useMatchStore, useTacticStore } from '../../state/hooks';
+
+/** Returns for example "12 tactics · 9 matches". */
+export function useHistorySummary(): string {
+  const isHistoryLoaded = useLaunchStore(state => state.isHistoryLoaded);
+  const tacticCount = useTacticStore(state => state.tacticsById.size);
+  const matchCount = useMatchStore(state => state.matchesById.size);
+  if (!isHistoryLoaded) {
+    return 'Tactics and matches';
+  }
+  const counts = [
+    ...(tacticCount > 0 ? [formatCount(tacticCount, 'tactic')] : []),
+    ...(matchCount > 0 ? [formatCount(matchCount, 'match', 'matches')] : []),
+  ];
+  return counts.join(' · ') || 'Nothing saved yet';
+}

@@ -1,0 +1,48 @@
+import { createStore, type StoreApi } from 'zustand';
+import type { Tactic } from '../domain/tactic/schema';
+import { encodeRecord } from '../persistence/recordCodec';
+import { getRecordKey, TACTIC_RECORDS } from '../persistence/recordTypes';
+import { omitRecord, putRecords, type RecordMap } from './recordMap';
+import type { StoreContext } from './storeContext';
+
+export interface TacticState {
+  tacticsById: RecordMap<Tactic>;
+  /** Adds or replaces tactics exactly as given; the caller sets updatedAt. */
+  saveTactics(tactics: Tactic[]): Promise<boolean>;
+  /** Removes the record and its thumbnail file. */
+  deleteTactic(tacticId: string): Promise<boolean>;
+  /** Adds tactics that were read from the Store, without writing them. */
+  addLoadedTactics(tactics: Tactic[]): void;
+}
+
+export function createTacticStore({
+  writeQueue,
+  fileStorage,
+}: StoreContext): StoreApi<TacticState> {
+  return createStore<TacticState>((set, get) => ({
+    tacticsById: new Map(),
+
+    saveTactics(tactics) {
+      tactics.forEach(tactic =>
+        writeQueue.write(getRecordKey(TACTIC_RECORDS, tactic.id), encodeRecord(tactic)),
+      );
+      set({ tacticsById: putRecords(get().tacticsById, tactics) });
+      return writeQueue.flush();
+    },
+
+    async deleteTactic(tacticId) {
+      const thumbnailFileName = get().tacticsById.get(tacticId)?.thumbnailUri;
+      set({ tacticsById: omitRecord(get().tacticsById, tacticId) });
+      const isRemoved = await writeQueue.remove(getRecordKey(TACTIC_RECORDS, tacticId));
+      if (thumbnailFileName) {
+        // A file that cannot be removed is harmless: the system purges the cache directory.
+        await fileStorage.remove(thumbnailFileName).catch(() => undefined);
+      }
+      return isRemoved;
+    },
+
+    addLoadedTactics(tactics) {
+      set({ tacticsById: putRecords(get().tacticsById, tactics) });
+    },
+  }));
+}

@@ -1,0 +1,3 @@
+export default async function stopPreviewServer() {
+  globalThis.previewServer.stop();
+}

@@ -1,0 +1,29 @@
+import { readdirSync } from 'node:fs';
+import { join, parse } from 'node:path';
+import type { Page } from 'playwright-core';
+
+/** One screen, sheet, dialog or state. Each file of ../scenes exports an array named scenes. */
+export interface Scene {
+  name: string;
+  query?: string;
+  /** Navigates from the freshly launched app to the state, at every device size. */
+  open?(page: Page): Promise<unknown>;
+}
+
+const SCENE_DIRECTORY = join(__dirname, '../scenes');
+
+/** Returns every scene, with its file's name as a prefix of its name. */
+export function loadScenes(): Scene[] {
+  return readdirSync(SCENE_DIRECTORY).flatMap(fileName =>
+    require(join(SCENE_DIRECTORY, fileName)).scenes.map((scene: Scene) => ({
+      ...scene,
+      name: `${parse(fileName).name}-${scene.name}`,
+    })),
+  );
+}
+
+export async function showScene(page: Page, scene: Scene) {
+  await scene.open?.(page);
+  // Lets entrance animations and deferred loading finish.
+  await page.waitForTimeout(500);
+}
