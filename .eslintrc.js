@@ -71,8 +71,29 @@ function createLayerOverride([layer, allowedLayers]) {
 const HERMES_MESSAGE = 'Hermes does not implement this API.';
 const NETWORK_MESSAGE = 'The app makes no network calls.';
 const NETWORK_GLOBALS = ['fetch', 'XMLHttpRequest', 'WebSocket', 'EventSource'];
-const MISSING_HERMES_GLOBALS = ['structuredClone', 'TextDecoder'];
-const MISSING_HERMES_INTL_APIS = ['Segmenter', 'RelativeTimeFormat', 'PluralRules', 'ListFormat'];
+const MISSING_HERMES_GLOBALS = [
+  'structuredClone',
+  'TextDecoder',
+  'FinalizationRegistry',
+  'Iterator',
+];
+const MISSING_HERMES_INTL_APIS = [
+  'Segmenter',
+  'RelativeTimeFormat',
+  'PluralRules',
+  'ListFormat',
+  'DisplayNames',
+  'Locale',
+  'DurationFormat',
+  'supportedValuesOf',
+];
+const MISSING_HERMES_METHODS = [
+  'toSorted',
+  'groupBy',
+  'fromAsync',
+  'formatRange',
+  'formatRangeToParts',
+];
 
 const runtimeRules = {
   'no-restricted-globals': [
@@ -93,7 +114,7 @@ const runtimeRules = {
       property,
       message: HERMES_MESSAGE,
     })),
-    { property: 'toSorted', message: HERMES_MESSAGE },
+    ...MISSING_HERMES_METHODS.map(property => ({ property, message: HERMES_MESSAGE })),
   ],
 };
 

@@ -1,5 +1,7 @@
 const ES_MODULE_PACKAGES = [
   '@?react-native[^/]*',
+  '@dr.pogodin',
+  '@sayem314',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',

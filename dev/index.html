@@ -4,6 +4,7 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>Chalkwhistle</title>
+    <link rel="icon" href="../assets/icon.svg" />
     <link rel="stylesheet" href="./preview.css" />
     <script>
       // React Native libraries expect the global object under this name.

@@ -4,7 +4,12 @@ import { useState, type ReactElement } from 'react';
 import { Button, fontFamilies, Sheet, useTheme } from '../../src/design-system';
 import type { DatePickerProps } from '../../src/services/types';
 
-export function BrowserDatePicker({ title, value, onSelect, onDismiss }: DatePickerProps): ReactElement {
+export function BrowserDatePicker({
+  title,
+  value,
+  onSelect,
+  onDismiss,
+}: DatePickerProps): ReactElement {
   const { colors, isDark } = useTheme();
   const [isoDay, setIsoDay] = useState(format(value, 'yyyy-MM-dd'));
   const style = {
@@ -18,7 +23,14 @@ export function BrowserDatePicker({ title, value, onSelect, onDismiss }: DatePic
   };
   return (
     <Sheet title={title} onClose={onDismiss}>
-      <input type="date" aria-label={title} data-testid="date-picker" value={isoDay} style={style} onChange={event => setIsoDay(event.target.value)} />
+      <input
+        type="date"
+        aria-label={title}
+        data-testid="date-picker"
+        value={isoDay}
+        style={style}
+        onChange={event => setIsoDay(event.target.value)}
+      />
       <Button label="Done" isDisabled={isoDay === ''} onPress={() => onSelect(parseISO(isoDay))} />
     </Sheet>
   );

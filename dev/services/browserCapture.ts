@@ -7,7 +7,11 @@ export function createBrowserCapture(files: BrowserFiles): ViewCapture {
     async capturePng(view, { fileName, widthPx, heightPx }) {
       // In react-native-web the ref of a View is its DOM element.
       const element = view as unknown as HTMLElement;
-      const blob = await toBlob(element, { canvasWidth: widthPx, canvasHeight: heightPx, pixelRatio: 1 });
+      const blob = await toBlob(element, {
+        canvasWidth: widthPx,
+        canvasHeight: heightPx,
+        pixelRatio: 1,
+      });
       if (!blob) {
         throw new Error(`toBlob returned null for "${fileName}"`);
       }

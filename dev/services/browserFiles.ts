@@ -19,7 +19,8 @@ export function createBrowserFiles(databaseName: string): BrowserFiles {
     resolveUri,
     writeBlob: (fileName, blob) => set(fileName, blob, database),
     writeText: (fileName, text) => set(fileName, new Blob([text]), database),
-    appendText: (fileName, text) => update<Blob>(fileName, blob => new Blob([blob ?? '', text]), database),
+    appendText: (fileName, text) =>
+      update<Blob>(fileName, blob => new Blob([blob ?? '', text]), database),
     remove: fileName => del(fileName, database),
     async downloadFile(fileName) {
       const href = await resolveUri(fileName);

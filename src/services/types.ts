@@ -6,7 +6,7 @@ export interface Store {
   listKeys(): Promise<string[]>;
   /** Resolves with one entry per key; the value of a missing key is null. */
   get(keys: string[]): Promise<Record<string, string | null>>;
-  /** Writes all entries in one transaction. */
+  /** Writes up to 900 entries in one transaction. */
   set(entries: Record<string, string>): Promise<void>;
   remove(keys: string[]): Promise<void>;
 }
@@ -20,7 +20,7 @@ export interface IdGenerator {
   createId(): string;
 }
 
-/** Files in the app's cache directory, addressed by file name. The system may purge them. */
+/** Files in the app's cache directory, addressed by a name without "/" or ":". The system may purge them. */
 export interface FileStorage {
   /** Resolves with a URI that Image can load, or with null if the file does not exist. */
   resolveUri(fileName: string): Promise<string | null>;

@@ -10,7 +10,9 @@ async function findSeriousViolations(page: Page, colorScheme: 'light' | 'dark') 
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html, failureSummary }) => `${colorScheme} ${id}: ${html} ${failureSummary}`));
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${colorScheme} ${id}: ${html} ${failureSummary}`),
+    );
 }
 
 it.each(loadScenes())('$name has no serious axe-core finding in either theme', async scene => {
@@ -18,7 +20,10 @@ it.each(loadScenes())('$name has no serious axe-core finding in either theme', a
   await page.addScriptTag({ content: axe.source });
   await showScene(page, scene);
 
-  const violations = [...(await findSeriousViolations(page, 'light')), ...(await findSeriousViolations(page, 'dark'))];
+  const violations = [
+    ...(await findSeriousViolations(page, 'light')),
+    ...(await findSeriousViolations(page, 'dark')),
+  ];
 
   expect(violations).toEqual([]);
 });

@@ -20,7 +20,10 @@ const { values: options } = parseArgs({
 
 /** Writes `<size>/<scene>-<theme>.png` for each theme. */
 async function captureScene(browser: Browser, origin: string, scene: Scene, size: string) {
-  const page = await createTouchPage(browser, { device: DEVICES[size], deviceScaleFactor: Number(options.scale) });
+  const page = await createTouchPage(browser, {
+    device: DEVICES[size],
+    deviceScaleFactor: Number(options.scale),
+  });
   try {
     await loadApp(page, origin, scene.query);
     await showScene(page, scene);

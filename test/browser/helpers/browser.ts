@@ -26,14 +26,24 @@ export interface PageOptions {
 /** Launches CHROMIUM_PATH, or chromium on PATH. It can resolve no host but 127.0.0.1. */
 export function launchBrowser(): Promise<Browser> {
   return chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim(),
-    args: ['--disable-gpu', '--disable-quic', '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+    executablePath:
+      process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim(),
+    args: [
+      '--disable-gpu',
+      '--disable-quic',
+      '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+    ],
   });
 }
 
 /** Opens a blank touch page with empty storage. Close it with page.context().close(). */
 export async function createTouchPage(browser: Browser, options: PageOptions = {}): Promise<Page> {
-  const { device = DEVICES['390x844'], colorScheme, deviceScaleFactor = 1, isMotionReduced } = options;
+  const {
+    device = DEVICES['390x844'],
+    colorScheme,
+    deviceScaleFactor = 1,
+    isMotionReduced,
+  } = options;
   const context = await browser.newContext({
     viewport: { width: device.width, height: device.height },
     deviceScaleFactor,

@@ -12,8 +12,16 @@ export interface PreviewServer {
 /** Builds the preview for production and serves it on a free loopback port. */
 export async function startPreviewServer(): Promise<PreviewServer> {
   const env = { ...process.env, NODE_ENV: 'production', NO_COLOR: '1' };
-  execFileSync(process.execPath, [VITE_COMMAND, 'build', ...CONFIG_ARGUMENTS, '--logLevel', 'error'], { env, stdio: 'inherit' });
-  const server = spawn(process.execPath, [VITE_COMMAND, 'preview', ...CONFIG_ARGUMENTS, '--port', '0'], { env, stdio: ['pipe', 'pipe', 'inherit'] });
+  execFileSync(
+    process.execPath,
+    [VITE_COMMAND, 'build', ...CONFIG_ARGUMENTS, '--logLevel', 'error'],
+    { env, stdio: 'inherit' },
+  );
+  const server = spawn(
+    process.execPath,
+    [VITE_COMMAND, 'preview', ...CONFIG_ARGUMENTS, '--port', '0'],
+    { env, stdio: ['pipe', 'pipe', 'inherit'] },
+  );
   for await (const line of createInterface(server.stdout)) {
     const origin = /http:\/\/127\.0\.0\.1:\d+/.exec(line)?.[0];
     if (origin) {
