@@ -9,12 +9,26 @@ import type { WriteOptions } from '../persistence/writeQueue';
 import { omitRecord, putRecords, type RecordMap } from './recordMap';
 import type { StoreContext } from './storeContext';
 
+/** Returns the changed match, or match itself if nothing changes. */
+export type MatchUpdate = (match: Match, nowMs: number) => Match;
+
 export interface MatchState {
   matchesById: RecordMap<Match>;
   /** The one match that is live or paused. */
   unfinishedMatchId: string | null;
   /** Adds or replaces match and sets its updatedAt. If it is unfinished, any other is finished. */
   saveMatch(match: Match, options?: WriteOptions): Promise<boolean>;
+  /** Applies update to the latest value of a match. It has no effect if that match was deleted. */
+  updateMatch(matchId: string, update: MatchUpdate): void;
+  /**
+   * Applies update to the unfinished match. If there is none, it is applied to the result of
+   * createNewMatch, which is saved only if update changes it.
+   */
+  updateCurrentMatch(
+    update: MatchUpdate,
+    createNewMatch: (nowMs: number) => Match,
+    options?: WriteOptions,
+  ): void;
   deleteMatch(matchId: string): Promise<boolean>;
   /** Adds matches that were read from the Store. See mergeMatches. */
   addLoadedMatches(matches: Match[]): void;
@@ -40,6 +54,13 @@ export function createMatchStore({ writeQueue, clock }: StoreContext): StoreApi<
         writeQueue.write(UNFINISHED_MATCH_RECORD.key, encodeRecord({ matchId: unfinishedMatchId }));
       }
       set({ matchesById, unfinishedMatchId });
+    }
+
+    function applyUpdate(match: Match, update: MatchUpdate, options?: WriteOptions): void {
+      const updatedMatch = update(match, clock.getNowMs());
+      if (updatedMatch !== match) {
+        get().saveMatch(updatedMatch, options);
+      }
     }
 
     /**
@@ -83,6 +104,18 @@ export function createMatchStore({ writeQueue, clock }: StoreContext): StoreApi<
           isUnfinished(match) ? match.id : otherUnfinishedMatchId,
         );
         return isStored;
+      },
+
+      updateMatch(matchId, update) {
+        const match = get().matchesById.get(matchId);
+        if (match) {
+          applyUpdate(match, update);
+        }
+      },
+
+      updateCurrentMatch(update, createNewMatch, options) {
+        const match = selectUnfinishedMatch(get()) ?? createNewMatch(clock.getNowMs());
+        applyUpdate(match, update, options);
       },
 
       deleteMatch(matchId) {

@@ -3,7 +3,6 @@ import { getOpposingTeam, getScore } from './match';
 import { getMatchTime } from './matchTime';
 import {
   SCORE_RANGE,
-  type CardEvent,
   type Goal,
   type GoalKind,
   type Match,
@@ -27,11 +26,6 @@ export function getPlayerTeam(event: { team: Team; goalKind?: GoalKind }): Team 
 
 function createGoal(id: string, team: Team, time: MatchTime | null): Goal {
   return { id, type: 'goal', team, time, player: null, goalKind: 'regular', assist: null };
-}
-
-/** Returns a yellow card without a player. saveEvent adds it to a match. */
-export function createCard(id: string, team: Team, time: MatchTime | null): CardEvent {
-  return { id, type: 'yellow-card', team, time, player: null };
 }
 
 function replaceScore(match: Match, team: Team, score: number, events: MatchEvent[]): Match {

@@ -34,6 +34,11 @@ export function formatMatchTime(time: MatchTime, lengths: PeriodLengths): string
   return `${formatMatchTimeInput(time, lengths)}′`;
 }
 
+/** Returns valid inputs of parseMatchTime for these lengths, for example "23 or 45+2". */
+export function formatMatchTimeExample({ halfLengthMinutes }: PeriodLengths): string {
+  return `${Math.ceil(halfLengthMinutes / 2)} or ${halfLengthMinutes}+2`;
+}
+
 /** Comparator for match order: by period, then by minute, with unknown (null) times last. */
 export function compareMatchTimes(first: MatchTime | null, second: MatchTime | null): number {
   if (first === null || second === null) {
@@ -61,8 +66,7 @@ export function parseMatchTime(input: string, match: Match): FieldResult<MatchTi
   const minute = Number(minuteDigits);
   const addedMinutes = Number(addedDigits);
   if (minute === 0) {
-    const example = `${Math.ceil(halfLengthMinutes / 2)} or ${halfLengthMinutes}+2`;
-    return { value: null, error: `Use a minute such as ${example}` };
+    return { value: null, error: `Use a minute such as ${formatMatchTimeExample(match)}` };
   }
   const period =
     addedMinutes === 0

@@ -16,6 +16,8 @@ export const SCORE_RANGE: IntegerRange = { min: 0, max: 99 };
 export const PERIOD_LENGTH_MINUTES_RANGE: IntegerRange = { min: 1, max: 90 };
 export const NOTES_MAX_LENGTH = 500;
 export const PERIODS = ['1', '2', 'ET1', 'ET2'] as const;
+export const GOAL_KINDS = ['regular', 'penalty', 'own-goal'] as const;
+export const CARD_TYPES = ['yellow-card', 'red-card'] as const;
 
 export const periodLengthMinutesSchema = createIntegerSchema(PERIOD_LENGTH_MINUTES_RANGE);
 const scoreSchema = createIntegerSchema(SCORE_RANGE);
@@ -45,10 +47,10 @@ export const matchEventSchema = v.variant('type', [
   v.object({
     ...eventEntries,
     type: v.literal('goal'),
-    goalKind: v.picklist(['regular', 'penalty', 'own-goal']),
+    goalKind: v.picklist(GOAL_KINDS),
     assist: v.nullable(participantSchema),
   }),
-  v.object({ ...eventEntries, type: v.picklist(['yellow-card', 'red-card']) }),
+  v.object({ ...eventEntries, type: v.picklist(CARD_TYPES) }),
 ]);
 
 export const matchSchema = v.object({

@@ -1,0 +1,90 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Chip, Sheet, spacing, Text, TextField } from '../../design-system';
+import { PERIOD_LENGTH_MINUTES_RANGE } from '../../domain/match/schema';
+import { parseInteger } from '../../domain/text/fields';
+import { useSettingsStore } from '../../state/hooks';
+import { useCurrentMatch } from '../shared/match/useCurrentMatch';
+
+const COMMON_HALF_LENGTHS_MINUTES = [20, 25, 30, 35, 40, 45];
+
+/** Sets the half lengths of the current match and remembers them for new matches. */
+export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElement {
+  const { match, editMatch } = useCurrentMatch();
+  const updateSettings = useSettingsStore(state => state.updateRecord);
+  const [halfInput, setHalfInput] = useState(String(match.halfLengthMinutes));
+  const [extraTimeInput, setExtraTimeInput] = useState(String(match.extraTimeLengthMinutes));
+  const half = parseInteger(halfInput, PERIOD_LENGTH_MINUTES_RANGE);
+  const extraTime = parseInteger(extraTimeInput, PERIOD_LENGTH_MINUTES_RANGE);
+  const isValid = half.error === null && extraTime.error === null;
+  const isEdited =
+    half.value !== match.halfLengthMinutes || extraTime.value !== match.extraTimeLengthMinutes;
+
+  function saveLengths(): void {
+    if (isValid && isEdited) {
+      const lengths = { halfLengthMinutes: half.value, extraTimeLengthMinutes: extraTime.value };
+      editMatch(current => ({ ...current, ...lengths }));
+      updateSettings(lengths);
+    }
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="Half length"
+      hasUnsavedInput={isEdited}
+      onClose={onClose}
+      footer={
+        <Button
+          label="Save"
+          icon="confirm"
+          isDisabled={!isValid}
+          style={styles.fill}
+          testID="half-length-save"
+          onPress={saveLengths}
+        />
+      }
+    >
+      <TextField
+        label="Minutes in each half"
+        value={halfInput}
+        error={half.error}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        testID="half-length-input"
+        onChangeText={setHalfInput}
+      />
+      <View role="radiogroup" aria-label="Common half lengths" style={styles.presets}>
+        {COMMON_HALF_LENGTHS_MINUTES.map(minutes => (
+          <Chip
+            key={minutes}
+            role="radio"
+            label={String(minutes)}
+            accessibleName={`${minutes} minutes`}
+            isSelected={minutes === half.value}
+            style={styles.preset}
+            onPress={() => setHalfInput(String(minutes))}
+          />
+        ))}
+      </View>
+      <TextField
+        label="Minutes in each half of extra time"
+        value={extraTimeInput}
+        error={extraTime.error}
+        keyboardType="number-pad"
+        selectTextOnFocus
+        testID="extra-time-length-input"
+        onChangeText={setExtraTimeInput}
+      />
+      <Text variant="caption" color="textSubdued">
+        Remembered for your next match.
+      </Text>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  preset: { flexGrow: 1 },
+  fill: { flex: 1 },
+});
