@@ -1,0 +1,14 @@
+// Installs crypto.getRandomValues, which uuid needs. It must be the first import.
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import { name as appName } from './app.json';
+import { createNativeServices } from './src/adapters/createNativeServices';
+import { App } from './src/App';
+
+const services = createNativeServices();
+
+function NativeApp() {
+  return <App services={services} />;
+}
+
+AppRegistry.registerComponent(appName, () => NativeApp);
