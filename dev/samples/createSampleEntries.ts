@@ -11,7 +11,11 @@ export function createSampleEntries(sampleName: string, nowMs: number): Record<s
         tactics: createSeasonTactics(nowMs),
         matches: createSeasonMatches(nowMs),
         squad: SEASON_SQUAD,
-        settings: { defaultHomeName: SEASON_SQUAD.teamName },
+        settings: {
+          defaultHomeName: SEASON_SQUAD.teamName,
+          halfLengthMinutes: 25,
+          extraTimeLengthMinutes: 10,
+        },
       });
     case 'long':
       return createStoreEntries({

@@ -1,12 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { KeyboardAvoidingView, View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '../primitives/FormScrollView';
 import { createThemedStyles } from '../themes/createThemedStyles';
 import { sizes, spacing } from '../tokens/metrics';
 
@@ -49,12 +44,9 @@ export function Screen({
         ]}
       >
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[columnStyle, styles.scrollContent, contentStyle]}
-          >
+          <FormScrollView contentContainerStyle={[columnStyle, styles.scrollContent, contentStyle]}>
             {children}
-          </ScrollView>
+          </FormScrollView>
         ) : (
           <View style={[columnStyle, styles.fill, contentStyle]}>{children}</View>
         )}

@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useWindowLayout } from '../hooks/useWindowLayout';
+import { FormScrollView } from '../primitives/FormScrollView';
 import { Overlay } from '../primitives/Overlay';
 import { Scrim } from '../primitives/Scrim';
 import { Text } from '../primitives/Text';
@@ -84,13 +85,13 @@ function SheetPanel({
           </View>
         )}
         <View style={[styles.body, isTitleHidden && styles.inlineBody]}>
-          <ScrollView
+          <FormScrollView
             bounces={false}
-            keyboardShouldPersistTaps="handled"
+
             contentContainerStyle={styles.content}
           >
             {children}
-          </ScrollView>
+          </FormScrollView>
           {footer ? (
             <View style={[styles.footer, isTitleHidden && styles.inlineFooter]}>{footer}</View>
           ) : null}
