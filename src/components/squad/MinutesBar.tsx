@@ -18,7 +18,7 @@ export function describeMinutes(playedMs: number): string {
 /** A player's share of the match as a bar, followed by the minutes. */
 export function MinutesBar({ playedMs, elapsedMs }: MinutesBarProps): ReactElement {
   const styles = useStyles();
-  const percentage = elapsedMs === 0 ? 0 : Math.round((playedMs / elapsedMs) * 100);
+  const percentage = playedMs <= 0 ? 0 : Math.round(Math.min(1, playedMs / elapsedMs) * 100);
   return (
     <View style={styles.container}>
       <View style={styles.track}>

@@ -1,8 +1,16 @@
+import type { ClockState } from '../match/clock';
 import type { MatchEvent } from '../match/schema';
 import { comparePlayers } from '../squad/players';
 import type { Player } from '../squad/schema';
 import { getPlayingTimes, type PlayingTime } from './minutes';
 import type { Lineup } from './schema';
+import { getLastSubstitution } from './substitutions';
+
+export interface RotationEntry {
+  player: Player;
+  /** A clock whose elapsed time is the player's playing time. It is paused off the pitch. */
+  playerClock: ClockState;
+}
 
 /**
  * The players of a line-up in display order. The order holds until the next substitution, because
@@ -10,11 +18,11 @@ import type { Lineup } from './schema';
  */
 export interface Rotation {
   /** Most minutes first. */
-  onPitch: Player[];
+  onPitch: RotationEntry[];
   /** Fewest minutes first, so the first player is next on. */
-  bench: Player[];
+  bench: RotationEntry[];
   /** Off the pitch and either withdrawn or sent off. */
-  unavailable: Player[];
+  unavailable: RotationEntry[];
 }
 
 /** Returns the ids of the squad players who have a red card or two yellow cards in events. */
@@ -38,20 +46,34 @@ function compareByFewestMinutes(first: PlayingTime, second: PlayingTime): number
   return first.playedMs - second.playedMs || comparePlayers(first.player, second.player);
 }
 
-export function getRotation(lineup: Lineup, sentOffIds: Set<string>): Rotation {
-  const lastSubstitutionMs = lineup.substitutions[lineup.substitutions.length - 1]?.elapsedMs ?? 0;
+export function getRotation(
+  lineup: Lineup,
+  matchClock: ClockState,
+  sentOffIds: Set<string>,
+): Rotation {
+  const lastSubstitutionMs = getLastSubstitution(lineup)?.elapsedMs ?? 0;
   const playingTimes = getPlayingTimes(lineup, lastSubstitutionMs);
+
+  function createEntry({ player, playedMs, isOnPitch }: PlayingTime): RotationEntry {
+    const { status, elapsedMs, runningSince } = matchClock;
+    const offPitchMs = lastSubstitutionMs - playedMs;
+    const playerClock: ClockState = isOnPitch
+      ? { status, runningSince, elapsedMs: elapsedMs - offPitchMs }
+      : { status: 'paused', runningSince: null, elapsedMs: playedMs };
+    return { player, playerClock };
+  }
+
   const offPitch = playingTimes
     .filter(({ isOnPitch }) => !isOnPitch)
     .sort(compareByFewestMinutes)
-    .map(({ player }) => player);
+    .map(createEntry);
   const unavailableIds = new Set([...sentOffIds, ...(lineup.withdrawnIds ?? [])]);
   return {
     onPitch: playingTimes
       .filter(({ isOnPitch }) => isOnPitch)
       .sort(compareByMostMinutes)
-      .map(({ player }) => player),
-    bench: offPitch.filter(({ id }) => !unavailableIds.has(id)),
-    unavailable: offPitch.filter(({ id }) => unavailableIds.has(id)),
+      .map(createEntry),
+    bench: offPitch.filter(({ player }) => !unavailableIds.has(player.id)),
+    unavailable: offPitch.filter(({ player }) => unavailableIds.has(player.id)),
   };
 }

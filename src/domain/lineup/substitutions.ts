@@ -1,6 +1,25 @@
 import { getOnPitchIds } from './minutes';
 import type { Lineup, Substitution } from './schema';
 
+export function getLastSubstitution({ substitutions }: Lineup): Substitution | null {
+  return substitutions[substitutions.length - 1] ?? null;
+}
+
+/** Returns for example "Priya on for Ruby", "Priya on" or "Ruby off". */
+export function formatSubstitution(
+  { players }: Lineup,
+  { outgoingPlayerId, incomingPlayerId }: Omit<Substitution, 'elapsedMs'>,
+): string {
+  const outgoingName = players.find(({ id }) => id === outgoingPlayerId)?.name;
+  const incomingName = players.find(({ id }) => id === incomingPlayerId)?.name;
+  if (incomingName === undefined) {
+    return `${outgoingName} off`;
+  }
+  return outgoingName === undefined
+    ? `${incomingName} on`
+    : `${incomingName} on for ${outgoingName}`;
+}
+
 /** Returns true if the outgoing player is on the pitch and the incoming player is on the bench. */
 function canSubstitute(lineup: Lineup, substitution: Substitution): boolean {
   const { outgoingPlayerId, incomingPlayerId } = substitution;
@@ -20,7 +39,7 @@ export function addSubstitution(lineup: Lineup, substitution: Substitution): Lin
   if (!canSubstitute(lineup, substitution)) {
     return lineup;
   }
-  const previousMs = lineup.substitutions[lineup.substitutions.length - 1]?.elapsedMs ?? 0;
+  const previousMs = getLastSubstitution(lineup)?.elapsedMs ?? 0;
   const elapsedMs = Math.max(substitution.elapsedMs, previousMs);
   return setWithdrawn(
     { ...lineup, substitutions: [...lineup.substitutions, { ...substitution, elapsedMs }] },
@@ -31,7 +50,7 @@ export function addSubstitution(lineup: Lineup, substitution: Substitution): Lin
 
 /** Removes the last substitution, as if it had never been made. */
 export function undoSubstitution(lineup: Lineup): Lineup {
-  const outgoingPlayerId = lineup.substitutions[lineup.substitutions.length - 1]?.outgoingPlayerId;
+  const outgoingPlayerId = getLastSubstitution(lineup)?.outgoingPlayerId;
   return setWithdrawn(
     { ...lineup, substitutions: lineup.substitutions.slice(0, -1) },
     outgoingPlayerId ?? null,

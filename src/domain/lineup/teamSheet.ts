@@ -1,4 +1,6 @@
+import { getOpposingTeam, getTeamName, setTeamName } from '../match/match';
 import type { Match } from '../match/schema';
+import { DEFAULT_SETTINGS } from '../settings/schema';
 import type { Team } from '../shared/schema';
 import { sortPlayers } from '../squad/players';
 import type { Player } from '../squad/schema';
@@ -58,6 +60,15 @@ export function applyTeamSheet(
     .map(({ id }) => id)
     .filter(id => previousLineup?.withdrawnIds?.includes(id) && !onPitchIds.has(id));
   return { ...lineup, withdrawnIds };
+}
+
+/** Sets the line-up of match. If its side still has the built-in name, it takes teamName. */
+export function setLineup(match: Match, lineup: Lineup, teamName: string): Match {
+  const { defaultHomeName, defaultAwayName } = DEFAULT_SETTINGS;
+  const isUnnamed = [defaultHomeName, defaultAwayName].includes(getTeamName(match, lineup.team));
+  const isNameFree = getTeamName(match, getOpposingTeam(lineup.team)) !== teamName;
+  const canRename = isUnnamed && isNameFree && teamName !== '';
+  return { ...(canRename ? setTeamName(match, lineup.team, teamName) : match), lineup };
 }
 
 /** Adds a squad player who arrives during the match to the bench. */

@@ -5,6 +5,7 @@ import {
   type Attendance,
   createTeamSheet,
   findPreviousStarterIds,
+  setLineup,
 } from '../teamSheet';
 
 const { players } = createSquadFixture();
@@ -52,6 +53,20 @@ describe('applyTeamSheet', () => {
     const entries = createEntries({ maya: 'starter', priya: 'starter' });
 
     expect(applyTeamSheet('home', entries, previousLineup).substitutions).toEqual([]);
+  });
+});
+
+describe('setLineup', () => {
+  it('gives the team name to a side that is still called Home', () => {
+    const match = createMatchFixture({ homeName: 'Home' });
+
+    expect(setLineup(match, createLineupFixture(), 'Lions').homeName).toBe('Lions');
+  });
+
+  it('keeps a name that the user typed', () => {
+    const match = createMatchFixture({ homeName: 'Lions B' });
+
+    expect(setLineup(match, createLineupFixture(), 'Lions').homeName).toBe('Lions B');
   });
 });
 
