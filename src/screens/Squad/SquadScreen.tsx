@@ -1,7 +1,121 @@
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../design-system';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { PlayerLine } from '../../components/squad/PlayerLine';
+import { SwipeableRow, useSwipeState } from '../../components/SwipeableRow';
+import {
+  Button,
+  EmptyState,
+  Header,
+  Icon,
+  ListGroup,
+  Notice,
+  Screen,
+  SectionLabel,
+  spacing,
+  useIsKeyboardVisible,
+  useWindowLayout,
+} from '../../design-system';
+import { describePlayer, sortPlayers } from '../../domain/squad/players';
+import { MAX_PLAYER_COUNT, type Player } from '../../domain/squad/schema';
+import { useSquadStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
+import { AddPlayerSheet, EditPlayerSheet } from './SquadSheets';
+import { TeamNameField } from './TeamNameField';
+import { usePlayerActions } from './usePlayerActions';
 
 export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement {
-  return <Screen header={<Header title="Squad" onBack={navigation.goBack} />}>{null}</Screen>;
+  const players = useSquadStore(state => state.record.players);
+  const { requestRemoval } = usePlayerActions();
+  const swipeState = useSwipeState();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const { isNarrow, isShort } = useWindowLayout();
+  const [isAdding, setIsAdding] = useState(false);
+  const [editedPlayer, setEditedPlayer] = useState<Player | null>(null);
+  const isEmpty = players.length === 0;
+  const isFull = players.length >= MAX_PLAYER_COUNT;
+
+  const footer = (
+    <View style={styles.footer}>
+      <Button
+        label="Paste a list"
+        icon={isNarrow ? undefined : 'paste'}
+        variant="secondary"
+        testID="squad-import"
+        style={styles.fill}
+        onPress={() => navigation.navigate('SquadImport')}
+      />
+      <Button
+        label="Add player"
+        icon={isNarrow ? undefined : 'addPlayer'}
+        isDisabled={isFull}
+        style={styles.fill}
+        onPress={() => setIsAdding(true)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<Header title="Squad" onBack={navigation.goBack} />}
+      footer={!isKeyboardVisible && footer}
+      contentStyle={styles.screenContent}
+    >
+      <ScrollView
+        scrollEnabled={!swipeState.isSwiping}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.scrollContent}
+      >
+        <TeamNameField />
+        {isFull && (
+          <Notice
+            message={`The squad is full at ${MAX_PLAYER_COUNT} players. Remove one to add another.`}
+          />
+        )}
+        {isEmpty ? (
+          <EmptyState
+            icon={isShort ? undefined : 'squad'}
+            title="No players yet"
+            message="Add your players to name scorers, share out the minutes and follow the season."
+          />
+        ) : (
+          <View style={styles.section}>
+            <SectionLabel>{`Players · ${players.length}`}</SectionLabel>
+            <ListGroup>
+              {sortPlayers(players).map(player => (
+                <SwipeableRow
+                  key={player.id}
+                  rowId={player.id}
+                  swipeState={swipeState}
+                  label={describePlayer(player)}
+                  testID="player-row"
+                  onPress={() => setEditedPlayer(player)}
+                  onDelete={() => requestRemoval(player)}
+                >
+                  <PlayerLine player={player}>
+                    <Icon name="edit" size={18} color="textSubdued" />
+                  </PlayerLine>
+                </SwipeableRow>
+              ))}
+            </ListGroup>
+          </View>
+        )}
+      </ScrollView>
+      {isAdding && <AddPlayerSheet players={players} onClose={() => setIsAdding(false)} />}
+      {editedPlayer && (
+        <EditPlayerSheet
+          player={editedPlayer}
+          players={players}
+          onClose={() => setEditedPlayer(null)}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  screenContent: { padding: 0 },
+  scrollContent: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
+  section: { gap: spacing.sm },
+  footer: { flexDirection: 'row', gap: spacing.md },
+  fill: { flexGrow: 1, flexShrink: 1 },
+});

@@ -1,7 +1,120 @@
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../design-system';
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  Button,
+  DISCARD_CHANGES_REQUEST,
+  Header,
+  Screen,
+  showToast,
+  useConfirm,
+} from '../../design-system';
+import type { ImportRow } from '../../domain/squad/paste/importRow';
+import { parseSquadList } from '../../domain/squad/paste/parseSquadList';
+import {
+  applyImport,
+  countReviews,
+  reviewImport,
+  type RowReview,
+} from '../../domain/squad/paste/reviewImport';
+import { formatCount } from '../../domain/text/text';
+import { useServices } from '../../services/ServicesContext';
+import { useAppStores } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
+import { ImportPreview } from './ImportPreview';
+import { ListInput } from './ListInput';
+
+type Step = 'input' | 'preview' | 'saved';
+
+function getSaveLabel(reviews: RowReview[]): string {
+  const addedCount = countReviews(reviews, 'added');
+  const renumberedCount = countReviews(reviews, 'renumbered');
+  if (renumberedCount > 0) {
+    return `Save ${formatCount(addedCount + renumberedCount, 'player')}`;
+  }
+  return addedCount > 0 ? `Add ${formatCount(addedCount, 'player')}` : 'Done, nothing to add';
+}
 
 export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): ReactElement {
-  return <Screen header={<Header title="SquadImport" onBack={navigation.goBack} />}>{null}</Screen>;
+  const { idGenerator } = useServices();
+  const requestConfirmation = useConfirm();
+  const { squadStore } = useAppStores();
+  // A snapshot, so that the preview does not change while the screen closes after saving.
+  const [players] = useState(() => squadStore.getState().record.players);
+  const [step, setStep] = useState<Step>('input');
+  const [text, setText] = useState('');
+  const [error, setError] = useState<string | null>(null);
+  // The rows keep the user's corrections until the text changes.
+  const [rows, setRows] = useState<ImportRow[] | null>(null);
+  const hasText = text.trim() !== '';
+
+  usePreventRemove(hasText && step !== 'saved', async ({ data }) => {
+    if (step === 'preview') {
+      setStep('input');
+    } else if (await requestConfirmation(DISCARD_CHANGES_REQUEST)) {
+      navigation.dispatch(data.action);
+    }
+  });
+
+  // The screen can close only after usePreventRemove has rendered with the saved step.
+  useEffect(() => {
+    if (step === 'saved') {
+      navigation.goBack();
+    }
+  }, [step, navigation]);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setRows(null);
+    setError(null);
+  }
+
+  function showPreview(): void {
+    const result = parseSquadList(text);
+    setError(result.error);
+    if (result.value !== null) {
+      Keyboard.dismiss();
+      setRows(rows ?? result.value);
+      setStep('preview');
+    }
+  }
+
+  async function savePlayers(reviews: RowReview[]): Promise<void> {
+    setStep('saved');
+    const nextPlayers = applyImport(players, reviews, () => idGenerator.createId());
+    if (
+      nextPlayers !== players &&
+      (await squadStore.getState().updateRecord({ players: nextPlayers }))
+    ) {
+      showToast({ tone: 'success', message: 'Squad updated' });
+    }
+  }
+
+  const header = <Header title="Paste a list" onBack={navigation.goBack} />;
+  if (step === 'input' || rows === null) {
+    const footer = <Button label="Preview" isDisabled={!hasText} onPress={showPreview} />;
+    return (
+      <Screen key="input" header={header} footer={footer} isScrollable>
+        <ListInput text={text} error={error} onChangeText={changeText} onError={setError} />
+      </Screen>
+    );
+  }
+
+  const reviews = reviewImport(rows, players);
+  const invalidCount = countReviews(reviews, 'invalid');
+  const footer = (
+    <Button
+      label={
+        invalidCount > 0 ? `${formatCount(invalidCount, 'row')} to fix` : getSaveLabel(reviews)
+      }
+      isDisabled={invalidCount > 0}
+      testID="squad-import-save"
+      onPress={() => savePlayers(reviews)}
+    />
+  );
+  return (
+    <Screen key="preview" header={header} footer={footer} isScrollable>
+      <ImportPreview reviews={reviews} squadPlayers={players} onChangeRows={setRows} />
+    </Screen>
+  );
 }

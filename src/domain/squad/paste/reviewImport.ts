@@ -5,12 +5,14 @@ import { MAX_PLAYER_COUNT, type Player } from '../schema';
 import { isRowIndex } from './findColumns';
 import type { ImportRow } from './importRow';
 
-/** What saving does with one row. */
-export type RowReview =
+type RowOutcome =
   | { status: 'added'; details: PlayerDetails }
   | { status: 'renumbered'; player: Player; previousNumber: number | null }
   | { status: 'invalid'; error: string }
   | { status: 'existing' | 'repeated' | 'excluded' };
+
+/** A row, and what saving does with it. */
+export type RowReview = RowOutcome & { row: ImportRow };
 
 const SQUAD_FULL_ERROR = `No room: a squad holds ${MAX_PLAYER_COUNT} players`;
 
@@ -63,7 +65,7 @@ export function reviewImport(rows: ImportRow[], players: Player[]): RowReview[] 
   );
   let playerCount = players.length;
 
-  return rows.map((row): RowReview => {
+  function getOutcome(row: ImportRow): RowOutcome {
     if (!distinctRows.includes(row)) {
       return { status: row.isIncluded ? 'repeated' : 'excluded' };
     }
@@ -85,7 +87,13 @@ export function reviewImport(rows: ImportRow[], players: Player[]): RowReview[] 
     }
     playerCount += 1;
     return { status: 'added', details };
-  });
+  }
+
+  return rows.map(row => ({ ...getOutcome(row), row }));
+}
+
+export function countReviews(reviews: RowReview[], status: RowReview['status']): number {
+  return reviews.filter(review => review.status === status).length;
 }
 
 /** Returns players with the added and renumbered rows of reviews. No player is removed. */
@@ -104,6 +112,19 @@ export function applyImport(
         return result;
     }
   }, players);
+}
+
+/** Returns the players whose numbers editedRow cannot take, given the other rows. */
+export function getNumberOwners(
+  editedRow: ImportRow,
+  rows: ImportRow[],
+  players: Player[],
+): PlayerDetails[] {
+  const otherReviews = reviewImport(rows, players).filter(({ row }) => row !== editedRow);
+  const nameKey = createSearchKey(editedRow.name);
+  return applyImport(players, otherReviews, () => 'unsaved').filter(
+    ({ name }) => createSearchKey(name) !== nameKey,
+  );
 }
 
 /** Returns true if the numbers of rows run 1, 2, 3 and so on, so they may be list positions. */

@@ -20,32 +20,32 @@ function importText(text: string, players: Player[] = []) {
 
 describe('reviewImport', () => {
   it('marks a repeated number on the later row', () => {
-    expect(reviewText('7 Zoë\n07 Ana')).toEqual([
+    expect(reviewText('7 Zoë\n07 Ana')).toMatchObject([
       { status: 'added', details: { name: 'Zoë', number: 7 } },
       { status: 'invalid', error: 'Zoë already has number 7' },
     ]);
   });
 
   it('marks a number that a squad player has', () => {
-    expect(reviewText('7 Mia', [ZOE])).toEqual([
+    expect(reviewText('7 Mia', [ZOE])).toMatchObject([
       { status: 'invalid', error: 'Zoë already has number 7' },
     ]);
   });
 
   it.each(['0', '100', '7.5'])('marks the number %s as outside 1 to 99', number => {
-    expect(reviewText(`${number} Mia`)).toEqual([
+    expect(reviewText(`${number} Mia`)).toMatchObject([
       { status: 'invalid', error: 'Use a number from 1 to 99' },
     ]);
   });
 
   it('marks a name over 40 characters', () => {
-    expect(reviewText(`7 ${'a'.repeat(41)}`)).toEqual([
+    expect(reviewText(`7 ${'a'.repeat(41)}`)).toMatchObject([
       { status: 'invalid', error: 'Use 40 characters or fewer' },
     ]);
   });
 
   it('marks a number without a name', () => {
-    expect(reviewText('7 Zoë\n8')[1]).toEqual({ status: 'invalid', error: 'Enter a name' });
+    expect(reviewText('7 Zoë\n8')[1]).toMatchObject({ status: 'invalid', error: 'Enter a name' });
   });
 
   it('marks the players beyond the 40th', () => {
@@ -62,11 +62,11 @@ describe('reviewImport', () => {
   });
 
   it('skips a row that repeats an earlier row', () => {
-    expect(reviewText('7 Zoë\n7 zoe')[1]).toEqual({ status: 'repeated' });
+    expect(reviewText('7 Zoë\n7 zoe')[1]).toMatchObject({ status: 'repeated' });
   });
 
   it('recognizes a squad player in a row without a number', () => {
-    expect(reviewText('ZOE', [ZOE])).toEqual([{ status: 'existing' }]);
+    expect(reviewText('ZOE', [ZOE])).toMatchObject([{ status: 'existing' }]);
   });
 });
 

@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { TextField } from '../../design-system';
+import { TEAM_NAME_MAX_LENGTH } from '../../domain/shared/schema';
+import { parseName, type FieldResult } from '../../domain/text/fields';
+import { useSquadStore } from '../../state/hooks';
+
+/** A squad needs no name, so an empty field is valid. */
+function parseTeamName(text: string): FieldResult<string> {
+  return text.trim() === '' ? { value: '', error: null } : parseName(text, TEAM_NAME_MAX_LENGTH);
+}
+
+/** Saves the name as it is typed. While the text is invalid, the last valid name stays stored. */
+export function TeamNameField(): ReactElement {
+  const teamName = useSquadStore(state => state.record.teamName);
+  const updateSquad = useSquadStore(state => state.updateRecord);
+  const [text, setText] = useState(teamName);
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    const { value } = parseTeamName(nextText);
+    if (value !== null) {
+      updateSquad({ teamName: value }, { isDebounced: true });
+    }
+  }
+
+  return (
+    <TextField
+      label="Team name"
+      value={text}
+      error={parseTeamName(text).error}
+      placeholder="As it appears on Match Day"
+      autoCapitalize="words"
+      autoCorrect={false}
+      returnKeyType="done"
+      onChangeText={changeText}
+    />
+  );
+}

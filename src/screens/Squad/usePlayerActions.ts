@@ -1,0 +1,47 @@
+import { useConfirm } from '../../design-system';
+import type { PlayerDetails } from '../../domain/squad/playerForm';
+import { removePlayer, upsertPlayer } from '../../domain/squad/players';
+import type { Player } from '../../domain/squad/schema';
+import { useServices } from '../../services/ServicesContext';
+import { useAppStores } from '../../state/hooks';
+
+interface PlayerActions {
+  addPlayer(details: PlayerDetails): void;
+  savePlayer(player: Player): void;
+  /** Asks for confirmation, and resolves with true if player was removed. */
+  requestRemoval(player: Player): Promise<boolean>;
+}
+
+export function usePlayerActions(): PlayerActions {
+  const { idGenerator } = useServices();
+  const { squadStore } = useAppStores();
+  const requestConfirmation = useConfirm();
+
+  function updatePlayers(update: (players: Player[]) => Player[]): void {
+    const { record, updateRecord } = squadStore.getState();
+    updateRecord({ players: update(record.players) });
+  }
+
+  function savePlayer(player: Player): void {
+    updatePlayers(players => upsertPlayer(players, player));
+  }
+
+  async function requestRemoval(player: Player): Promise<boolean> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove this player?',
+      message: `${player.name} leaves the squad. Past matches keep their goals and minutes.`,
+      confirmLabel: 'Remove',
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      updatePlayers(players => removePlayer(players, player.id));
+    }
+    return isConfirmed;
+  }
+
+  return {
+    addPlayer: details => savePlayer({ id: idGenerator.createId(), ...details }),
+    savePlayer,
+    requestRemoval,
+  };
+}
