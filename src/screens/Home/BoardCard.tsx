@@ -3,19 +3,19 @@ import { View } from 'react-native';
 import {
   createThemedStyles,
   Icon,
-  pitchColors,
   PressableCard,
   radii,
   sizes,
   spacing,
   Text,
 } from '../../design-system';
+import { BoardPicture } from './BoardPicture';
 
 export function BoardCard({ onPress }: { onPress(): void }): ReactElement {
   const styles = useStyles();
   return (
     <PressableCard label="Tactics Board" style={styles.card} testID="open-board" onPress={onPress}>
-      <View style={styles.picture} />
+      <BoardPicture />
       <View style={styles.caption}>
         <View style={styles.texts}>
           <Text variant="title">Tactics Board</Text>
@@ -33,12 +33,6 @@ export function BoardCard({ onPress }: { onPress(): void }): ReactElement {
 
 const useStyles = createThemedStyles(colors => ({
   card: { flexGrow: 1 },
-  picture: {
-    flexGrow: 1,
-    minHeight: 48,
-    overflow: 'hidden',
-    backgroundColor: pitchColors.surround,
-  },
   caption: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, Screen, sizes, spacing, Text, useWindowLayout } from '../../design-system';
+import { useMatchStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { ResumeMatchCard } from '../shared/match/ResumeMatchCard';
 import { useOpenMatchDay } from '../shared/match/useOpenMatchDay';
@@ -10,7 +11,9 @@ import { StorageNotice } from './StorageNotice';
 import { useHistorySummary } from './useHistorySummary';
 
 export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
-  const { isLandscape, isNarrow, isShort } = useWindowLayout();
+  const { isLandscape, isNarrow, isShort, isTablet } = useWindowLayout();
+  const hasUnfinishedMatch = useMatchStore(state => state.unfinishedMatchId !== null);
+  const areTilesStacked = isLandscape && (isTablet || !hasUnfinishedMatch);
   const openMatchDay = useOpenMatchDay();
   const historySummary = useHistorySummary();
 
@@ -43,7 +46,13 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   );
   const boardCard = <BoardCard onPress={() => navigation.navigate('Board')} />;
   const tiles = (
-    <View style={[styles.tiles, isLandscape && styles.growingTiles]}>
+    <View
+      style={[
+        styles.tiles,
+        isLandscape && styles.growingTiles,
+        areTilesStacked && styles.stackedTiles,
+      ]}
+    >
       <MenuTile
         icon="timer"
         title="Match Day"
@@ -97,4 +106,5 @@ const styles = StyleSheet.create({
   smallTitle: { fontSize: 34 },
   tiles: { flexDirection: 'row', gap: spacing.md },
   growingTiles: { flexGrow: 1 },
+  stackedTiles: { flexDirection: 'column' },
 });

@@ -26,7 +26,7 @@ export function MenuTile({
   testID,
   onPress,
 }: MenuTileProps): ReactElement {
-  const { isShort, isTablet } = useWindowLayout();
+  const { isNarrow, isShort, isTablet } = useWindowLayout();
   const color = isHighlighted ? 'onHighlight' : 'text';
   return (
     <PressableCard
@@ -45,7 +45,12 @@ export function MenuTile({
         <Icon name={icon} size={isTablet ? 40 : 28} color={color} />
       </View>
       <View>
-        <Text variant="title" color={color} numberOfLines={1} adjustsFontSizeToFit>
+        <Text
+          variant={isNarrow ? 'heading' : 'title'}
+          color={color}
+          numberOfLines={1}
+          adjustsFontSizeToFit
+        >
           {title}
         </Text>
         <Text variant="caption" color={isHighlighted ? 'onHighlight' : 'textSubdued'}>
@@ -57,7 +62,7 @@ export function MenuTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1 },
+  tile: { flexGrow: 1, flexBasis: 0, minHeight: 88 },
   content: { justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
   shortContent: { gap: 0, paddingVertical: spacing.sm },
   tabletContent: { gap: spacing.xxl, padding: spacing.xl },
