@@ -7,3 +7,4 @@ export {
   StepSelector,
 } from './playback/PlaybackControls';
 export { usePlayback, type Playback } from './playback/usePlayback';
+export { LINE_TYPE_LABELS, LineSample } from './LineSample';

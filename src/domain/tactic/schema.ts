@@ -10,8 +10,8 @@ export const tacticSchema = v.object({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   orientation: v.picklist(['portrait', 'landscape']),
-  /** A versioned file name in the cache directory. */
-  thumbnailUri: v.nullable(v.string()),
+  /** A versioned file name in the cache directory. Any other value, such as a path, becomes null. */
+  thumbnailUri: v.fallback(v.nullable(v.pipe(v.string(), v.regex(/^[\w-]+\.png$/))), null),
   ...boardSchema.entries,
 });
 

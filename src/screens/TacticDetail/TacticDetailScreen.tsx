@@ -1,9 +1,52 @@
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../design-system';
+import { useState, type ReactElement } from 'react';
+import { Button, EmptyState, Header, LoadingState, Screen } from '../../design-system';
+import type { Tactic } from '../../domain/tactic/schema';
+import { useLaunchStore, useTacticStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
+import { useDeleteTactic } from '../shared/tactic/useDeleteTactic';
+import { TacticDetail } from './TacticDetail';
 
-export function TacticDetailScreen({ navigation }: ScreenProps<'TacticDetail'>): ReactElement {
+export function TacticDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TacticDetail'>): ReactElement {
+  const { tacticId } = route.params;
+  const storedTactic = useTacticStore(state => state.tacticsById.get(tacticId));
+  const isHistoryLoaded = useLaunchStore(state => state.isHistoryLoaded);
+  const deleteTactic = useDeleteTactic();
+  // The screen keeps showing a deleted tactic while it slides away.
+  const [deletedTactic, setDeletedTactic] = useState<Tactic | null>(null);
+  const tactic = storedTactic ?? deletedTactic;
+
+  function leaveDeletedTactic(): void {
+    setDeletedTactic(tactic);
+    navigation.goBack();
+  }
+
+  if (!tactic) {
+    return (
+      <Screen isScrollable header={<Header title="Tactic" onBack={navigation.goBack} />}>
+        {isHistoryLoaded ? (
+          <EmptyState
+            icon="search"
+            title="Tactic not found"
+            message="It is no longer on this device."
+          >
+            <Button label="Go back" onPress={navigation.goBack} />
+          </EmptyState>
+        ) : (
+          <LoadingState label="Opening tactic…" />
+        )}
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<Header title="TacticDetail" onBack={navigation.goBack} />}>{null}</Screen>
+    <TacticDetail
+      tactic={tactic}
+      onBack={navigation.goBack}
+      onEdit={() => navigation.navigate('Board', { tacticId })}
+      onOpenCopy={copyId => navigation.replace('TacticDetail', { tacticId: copyId })}
+      onDelete={() => deleteTactic(tactic, leaveDeletedTactic)}
+    />
   );
 }
