@@ -1,0 +1,64 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip, radii, spacing, teamColors, Text, useWindowLayout } from '../../../design-system';
+import { getStep } from '../../../domain/board/steps';
+import { clearDrawings } from '../../../domain/board/strokes';
+import { addAwayTeam, removeAwayTeam } from '../../../domain/board/teams';
+import { addToken, hasTeam } from '../../../domain/board/tokens';
+import type { Editor } from '../hooks/useBoardEditor';
+
+interface OptionsProps {
+  editor: Editor;
+  isVertical: boolean;
+}
+
+export function MoveOptions({
+  editor: { board, editBoard },
+  isVertical,
+  onOpenFormations,
+}: OptionsProps & { onOpenFormations(): void }): ReactElement {
+  const { isNarrow } = useWindowLayout();
+  const hasAwayTeam = hasTeam(board, 'away');
+  const awayTeamLabel = hasAwayTeam ? 'Remove away team' : 'Add away team';
+  return (
+    <View style={isVertical ? styles.column : styles.row}>
+      <Chip
+        label={board.formations.home}
+        accessibleName={`Formation ${board.formations.home}`}
+        icon={isNarrow ? undefined : 'formation'}
+        onPress={onOpenFormations}
+      />
+      <Chip
+        label="+ Token"
+        onPress={() => editBoard((current, stepIndex) => addToken(current, stepIndex, 'home'))}
+      />
+      <Chip
+        label={awayTeamLabel}
+        leading={!isNarrow && !isVertical && <View style={styles.awayDot} />}
+        onPress={() => editBoard(hasAwayTeam ? removeAwayTeam : addAwayTeam)}
+      />
+    </View>
+  );
+}
+
+export function EraseOptions({ editor, isVertical }: OptionsProps): ReactElement {
+  const { strokes } = getStep(editor.board, editor.stepIndex);
+  return (
+    <View style={isVertical ? styles.column : styles.row}>
+      <Text variant="caption" color="textSubdued" align="center" maxFontSizeMultiplier={1.3}>
+        Tap a line or equipment
+      </Text>
+      <Chip
+        label="Clear drawings"
+        isDisabled={strokes.length === 0}
+        onPress={() => editor.editBoard(clearDrawings)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  column: { gap: spacing.xs },
+  awayDot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: teamColors.away },
+});
