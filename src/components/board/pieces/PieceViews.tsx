@@ -146,14 +146,16 @@ export function MovablePiece({
       moveTo(point) {
         targetRef.current = projectToScreen(point, projection);
         position.setValue(targetRef.current);
-        setIsDragged(true);
+        if (!isDragged) {
+          setIsDragged(true);
+        }
       },
       reset: glideToPiece,
     });
     return () => {
       handles.delete(piece.id);
     };
-  }, [glideToPiece, handles, piece.id, position, projection]);
+  }, [glideToPiece, handles, isDragged, piece.id, position, projection]);
 
   return (
     <Animated.View
