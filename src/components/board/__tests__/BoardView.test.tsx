@@ -85,15 +85,16 @@ it('gives a piece the accessibility props of the caller', () => {
   expect(screen.getByLabelText('token-1')).toBe(screen.getByTestId('token-home-9'));
 });
 
-it('renders once for a drag of 20 moves', () => {
+it('does not render after the first move of a drag', () => {
   const { board, onRender } = renderBoard();
+  act(() => board.movePiece('token-1', { x: 0.41, y: 0.5 }));
   onRender.mockClear();
 
   for (let index = 0; index < 20; index++) {
     act(() => board.movePiece('token-1', { x: index / 20, y: 0.5 }));
   }
 
-  expect(onRender).toHaveBeenCalledTimes(1);
+  expect(onRender).not.toHaveBeenCalled();
 });
 
 it('shapes only the open chunk for a new point of a long stroke', () => {

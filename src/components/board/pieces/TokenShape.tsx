@@ -7,7 +7,7 @@ import { projectToScreen, type Projection } from '../../../domain/geometry/proje
 import { countCharacters } from '../../../domain/text/text';
 
 // Lengths are in metres.
-const RING_WIDTH = 0.36;
+const RING_WIDTH = 0.33;
 const SHADOW_OFFSET = 0.36;
 const NAME_MAX_WIDTH = 16;
 const NAME_FONT_SIZE = 2.3;
@@ -70,14 +70,11 @@ export function TokenShape({ token, projection }: TokenShapeProps): ReactElement
   return (
     <>
       <View style={[styles.shadow, { borderRadius, left: shadowOffset, top: shadowOffset }]} />
+      <View style={[styles.ring, { borderRadius }]} />
       <View
         style={[
           styles.disc,
-          {
-            borderRadius,
-            borderWidth: RING_WIDTH * scale,
-            backgroundColor: teamColors[token.team],
-          },
+          { borderRadius, margin: RING_WIDTH * scale, backgroundColor: teamColors[token.team] },
         ]}
       >
         <Text
@@ -124,7 +121,8 @@ const styles = StyleSheet.create({
     height: '100%',
     backgroundColor: pitchColors.shadow,
   },
-  disc: { flex: 1, alignItems: 'center', justifyContent: 'center', borderColor: pitchColors.white },
+  ring: { ...StyleSheet.absoluteFill, backgroundColor: pitchColors.white },
+  disc: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   schematicDisc: { position: 'absolute', borderWidth: 1, borderColor: pitchColors.white },
   text: {
     color: pitchColors.white,

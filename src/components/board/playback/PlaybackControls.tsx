@@ -115,7 +115,13 @@ export function PlaybackControls({ playback, children }: PlaybackControlsProps):
   return (
     <View style={styles.row}>
       <PlayButton playback={playback} />
-      <StepSelector playback={playback} />
+      {children || playback.stepCount > 1 ? (
+        <StepSelector playback={playback} />
+      ) : (
+        <Text variant="control" color="textSubdued" style={styles.hint}>
+          Watch the arrows play out
+        </Text>
+      )}
       {children && !playback.transition ? (
         children
       ) : (
@@ -130,6 +136,7 @@ export function PlaybackControls({ playback, children }: PlaybackControlsProps):
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   stepScrollView: { flexGrow: 0, flexShrink: 1 },
+  hint: { flexShrink: 1, paddingLeft: spacing.xs },
   trailingOptions: { flexGrow: 1, alignItems: 'flex-end', paddingLeft: spacing.xs },
   button: {
     alignItems: 'center',
