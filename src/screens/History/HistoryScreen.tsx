@@ -1,7 +1,117 @@
-import type { ReactElement } from 'react';
-import { Header, Screen } from '../../design-system';
+import { useDeferredValue, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  Header,
+  IconButton,
+  LoadingState,
+  Screen,
+  SegmentedControl,
+  sizes,
+  spacing,
+  type Segment,
+} from '../../design-system';
+import { useLaunchStore, useMatchStore, useTacticStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
+import { SeasonCard } from '../Season/SeasonCard';
+import { useOpenMatchDay } from '../shared/match/useOpenMatchDay';
+import { EmptyMatches, EmptyTactics } from './EmptyStates';
+import { MatchList } from './MatchList';
+import { SearchField } from './SearchField';
+import { TacticList } from './TacticList';
+import { SIDEBAR_WIDTH, useHistoryLayout } from './useHistoryLayout';
+
+type SegmentName = 'tactics' | 'matches';
+
+const SEGMENTS: Segment<SegmentName>[] = [
+  { value: 'tactics', label: 'Tactics' },
+  { value: 'matches', label: 'Matches' },
+];
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
-  return <Screen header={<Header title="History" onBack={navigation.goBack} />}>{null}</Screen>;
+  const { hasSidebar } = useHistoryLayout();
+  const openMatchDay = useOpenMatchDay();
+  const isLoaded = useLaunchStore(state => state.isHistoryLoaded);
+  const hasTactics = useTacticStore(state => state.tacticsById.size > 0);
+  const hasMatches = useMatchStore(state => state.matchesById.size > 0);
+  const [segment, setSegment] = useState<SegmentName>(
+    isLoaded && hasMatches && !hasTactics ? 'matches' : 'tactics',
+  );
+  const [query, setQuery] = useState('');
+  // Deferring the list's render keeps the search field responsive.
+  const listQuery = useDeferredValue(query);
+
+  const isTactics = segment === 'tactics';
+  const hasRecords = isLoaded && (isTactics ? hasTactics : hasMatches);
+
+  function selectSegment(nextSegment: SegmentName): void {
+    setSegment(nextSegment);
+    clearQuery();
+  }
+
+  function clearQuery(): void {
+    setQuery('');
+  }
+
+  function openBoard(): void {
+    navigation.navigate('Board');
+  }
+
+  function renderContent(): ReactElement {
+    if (!isLoaded) {
+      return <LoadingState label="Loading your history" />;
+    }
+    if (!hasRecords) {
+      return isTactics ? (
+        <EmptyTactics onOpen={openBoard} />
+      ) : (
+        <EmptyMatches onOpen={openMatchDay} />
+      );
+    }
+    const List = isTactics ? TacticList : MatchList;
+    return <List query={listQuery} onClearQuery={clearQuery} />;
+  }
+
+  return (
+    <Screen
+      maxWidth={sizes.wideContentWidth}
+      contentStyle={[styles.content, hasSidebar && styles.sidebarContent]}
+      header={
+        <Header title="History" onBack={navigation.goBack}>
+          {hasRecords && (
+            <IconButton
+              icon="add"
+              label={isTactics ? 'New tactic' : 'New match'}
+              onPress={isTactics ? openBoard : openMatchDay}
+            />
+          )}
+        </Header>
+      }
+    >
+      <View style={[styles.controls, hasSidebar && styles.sidebar]}>
+        <SegmentedControl
+          label="Show"
+          segments={SEGMENTS}
+          value={segment}
+          onChange={selectSegment}
+        />
+        {hasRecords && (
+          <SearchField
+            label={isTactics ? 'Search tactics' : 'Search teams'}
+            query={query}
+            onChange={setQuery}
+          />
+        )}
+        {hasRecords && hasSidebar && !isTactics && <SeasonCard />}
+      </View>
+      <View style={styles.list}>{renderContent()}</View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: { padding: 0, gap: 0 },
+  sidebarContent: { flexDirection: 'row' },
+  controls: { padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
+  sidebar: { width: SIDEBAR_WIDTH, paddingRight: 0 },
+  list: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { IconButton, TextField } from '../../design-system';
+
+interface SearchFieldProps {
+  label: string;
+  query: string;
+  onChange(query: string): void;
+}
+
+export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
+  return (
+    <TextField
+      label={label}
+      isLabelHidden
+      placeholder={label}
+      icon="search"
+      value={query}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      trailing={
+        query !== '' && (
+          <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
+        )
+      }
+      onChangeText={onChange}
+    />
+  );
+}
