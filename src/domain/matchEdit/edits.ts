@@ -11,24 +11,31 @@ export interface MatchEdits {
   inputs: FieldInputs;
   /** Set once the timeline is edited directly. The score inputs apply on top of it. */
   timeline?: Timeline;
-}
-
-export interface EditContext {
-  nowMs: number;
-  /** Supplies the ids of the goals that a raised score adds. */
-  createId(): string;
+  /** When minutes or seconds last changed. A live clock runs on from the typed time since then. */
+  clockEditedAtMs?: number;
 }
 
 export const NO_EDITS: MatchEdits = { inputs: {} };
 
-export function editField(edits: MatchEdits, name: FieldName, input: string): MatchEdits {
-  return { ...edits, inputs: { ...edits.inputs, [name]: input } };
+export function editField(
+  edits: MatchEdits,
+  name: FieldName,
+  input: string,
+  nowMs: number,
+): MatchEdits {
+  const isClockField = name === 'minutes' || name === 'seconds';
+  return {
+    ...edits,
+    inputs: { ...edits.inputs, [name]: input },
+    clockEditedAtMs: isClockField ? nowMs : edits.clockEditedAtMs,
+  };
 }
 
 /** timeline must derive from applyEdits, so it already contains the score inputs and clears them. */
 export function editTimeline(edits: MatchEdits, timeline: Timeline): MatchEdits {
   const { homeScore, awayScore, events, shootOutKicks } = timeline;
   return {
+    ...edits,
     inputs: { ...edits.inputs, homeScore: undefined, awayScore: undefined },
     timeline: { homeScore, awayScore, events, shootOutKicks },
   };
@@ -42,8 +49,11 @@ function applyClockValues(match: Match, values: ParsedFields['values'], nowMs: n
   return isUnchanged ? match : setElapsedMs(match, joinDuration(minutes, seconds), nowMs);
 }
 
-/** Returns match with every valid edit applied. An invalid input leaves its field unchanged. */
-export function applyEdits(match: Match, edits: MatchEdits, context: EditContext): Match {
+/**
+ * Returns match with every valid edit applied; an invalid input leaves its field unchanged.
+ * createId supplies the ids of the goals that a raised score adds.
+ */
+export function applyEdits(match: Match, edits: MatchEdits, createId: () => string): Match {
   const { values } = parseFields(edits.inputs);
   let editedMatch: Match = {
     ...match,
@@ -54,12 +64,14 @@ export function applyEdits(match: Match, edits: MatchEdits, context: EditContext
     notes: values.notes ?? match.notes,
   };
   if (values.homeScore !== undefined) {
-    editedMatch = setScore(editedMatch, 'home', values.homeScore, context.createId);
+    editedMatch = setScore(editedMatch, 'home', values.homeScore, createId);
   }
   if (values.awayScore !== undefined) {
-    editedMatch = setScore(editedMatch, 'away', values.awayScore, context.createId);
+    editedMatch = setScore(editedMatch, 'away', values.awayScore, createId);
   }
-  return applyClockValues(editedMatch, values, context.nowMs);
+  return edits.clockEditedAtMs === undefined
+    ? editedMatch
+    : applyClockValues(editedMatch, values, edits.clockEditedAtMs);
 }
 
 /** Compares by value, so an edit that was reverted by hand is no change. */

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
+import { createGoalFixture } from '../../../../test/fixtures/matchEvents';
 import { createMatchFixture } from '../../../../test/fixtures/records';
 import { getElapsedMs } from '../../match/clock';
 import { removeEvent } from '../../match/events';
@@ -14,12 +15,15 @@ import {
 } from '../edits';
 import { formatRemovalNotice } from '../removalNotice';
 
-const CONTEXT = { nowMs: 160_000, createId: () => 'added' };
+const NOW_MS = 160_000;
+
+function createId() {
+  return 'added';
+}
 
 function createGoal(id, team, minute, scorerName = null) {
   const player = scorerName && { playerId: null, name: scorerName };
-  const time = { period: '1', minute };
-  return { id, type: 'goal', team, time, player, goalKind: 'regular', assist: null };
+  return createGoalFixture({ id, team, time: { period: '1', minute }, player });
 }
 
 const finishedMatch = createMatchFixture({
@@ -34,11 +38,11 @@ const finishedMatch = createMatchFixture({
   ],
 });
 
-/** Reads 02:00 at CONTEXT.nowMs. */
+/** Reads 02:00 at NOW_MS. */
 const liveMatch = createMatchFixture({ status: 'live', elapsedMs: 60_000, runningSince: 100_000 });
 
 function applyInputs(match, inputs) {
-  return applyEdits(match, { inputs }, CONTEXT);
+  return applyEdits(match, { inputs, clockEditedAtMs: NOW_MS }, createId);
 }
 
 function getEventIds(match) {
@@ -72,9 +76,14 @@ describe('applyEdits', () => {
   });
 
   it('keeps the goals when a score is lowered and then raised again', () => {
-    const edits = editField(editField(NO_EDITS, 'homeScore', '0'), 'homeScore', '2');
+    const edits = editField(
+      editField(NO_EDITS, 'homeScore', '0', NOW_MS),
+      'homeScore',
+      '2',
+      NOW_MS,
+    );
 
-    expect(applyEdits(finishedMatch, edits, CONTEXT)).toEqual(finishedMatch);
+    expect(applyEdits(finishedMatch, edits, createId)).toEqual(finishedMatch);
   });
 
   it('joins edited minutes with the stored seconds', () => {
@@ -88,7 +97,14 @@ describe('applyEdits', () => {
   it('runs the clock of a live match on from the edited time', () => {
     const editedMatch = applyInputs(liveMatch, { minutes: '10', seconds: '30' });
 
-    expect(getElapsedMs(editedMatch, CONTEXT.nowMs + 5_000)).toBe(635_000);
+    expect(getElapsedMs(editedMatch, NOW_MS + 5_000)).toBe(635_000);
+  });
+
+  it('does not restart an edited live clock when another field is edited later', () => {
+    const clockEdits = editField(NO_EDITS, 'seconds', '30', NOW_MS);
+    const edits = editField(clockEdits, 'notes', 'Windy', NOW_MS + 20_000);
+
+    expect(getElapsedMs(applyEdits(liveMatch, edits, createId), NOW_MS + 20_000)).toBe(170_000);
   });
 
   it('returns a valid match for any input', () => {
@@ -105,10 +121,10 @@ describe('applyEdits', () => {
 
 describe('editTimeline', () => {
   it('lets a deleted goal lower a score that was typed earlier', () => {
-    const typedEdits = editField(NO_EDITS, 'homeScore', '3');
-    const timeline = removeEvent(applyEdits(finishedMatch, typedEdits, CONTEXT), 'ruby');
+    const typedEdits = editField(NO_EDITS, 'homeScore', '3', NOW_MS);
+    const timeline = removeEvent(applyEdits(finishedMatch, typedEdits, createId), 'ruby');
 
-    const editedMatch = applyEdits(finishedMatch, editTimeline(typedEdits, timeline), CONTEXT);
+    const editedMatch = applyEdits(finishedMatch, editTimeline(typedEdits, timeline), createId);
 
     expect(editedMatch.homeScore).toBe(2);
     expect(getEventIds(editedMatch)).toEqual(['ava', 'tigers', 'added']);

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { DISCARD_CHANGES_REQUEST, showToast, useChoice } from '../../design-system';
+import { isUnfinished } from '../../domain/match/match';
+import { useReopenMatch } from '../shared/match/useReopenMatch';
+import type { MatchForm } from './useMatchForm';
+
+export interface MatchActions {
+  isSaving: boolean;
+  /** Saves the form and closes the screen. After a failed write the screen stays open. */
+  saveAndClose(): Promise<void>;
+  /** Resumes an unfinished match, or reopens a finished one, in Match Day. */
+  continueMatch(): Promise<void>;
+}
+
+export function useMatchActions(form: MatchForm): MatchActions {
+  const navigation = useNavigation();
+  const requestChoice = useChoice();
+  const reopenMatch = useReopenMatch();
+  const [isSaving, setIsSaving] = useState(false);
+
+  async function saveAndClose(): Promise<void> {
+    setIsSaving(true);
+    const isSaved = await form.saveEdits();
+    setIsSaving(false);
+    if (isSaved) {
+      showToast({ tone: 'success', message: 'Saved' });
+    }
+    if (isSaved && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+
+  /** Offers to save the edits before leaving. Resolves with false if the user keeps editing. */
+  async function confirmLeaving(): Promise<boolean> {
+    const { title, message, confirmLabel, cancelLabel } = DISCARD_CHANGES_REQUEST;
+    const discardOption = {
+      value: 'discard',
+      label: confirmLabel,
+      variant: 'destructive',
+    } as const;
+    const saveOption = { value: 'save', label: 'Save changes', variant: 'primary' } as const;
+    const options = form.isValid ? [discardOption, saveOption] : [discardOption];
+    const choice = await requestChoice({ title, message, options, cancelLabel });
+    if (choice === 'save') {
+      form.saveEdits();
+    }
+    return choice !== null;
+  }
+
+  async function continueMatch(): Promise<void> {
+    if (form.hasChanges && !(await confirmLeaving())) {
+      return;
+    }
+    // Any remaining input, even one equal to the stored value, would override Match Day's changes.
+    form.discardEdits();
+    if (isUnfinished(form.editedMatch)) {
+      navigation.navigate('MatchDay');
+    } else {
+      await reopenMatch(form.editedMatch.id);
+    }
+  }
+
+  return { isSaving, saveAndClose, continueMatch };
+}

@@ -1,0 +1,101 @@
+import type { Page } from 'playwright-core';
+import { PNG } from 'pngjs';
+import { openHistory, openMatchDetail } from './helpers/history';
+import { openApp, relaunchApp } from './helpers/openApp';
+import {
+  createLine,
+  getBox,
+  getByTestId,
+  getControl,
+  performGesture,
+  receiveDownload,
+  swipeLeft,
+  tapControl,
+  tapTestId,
+} from './helpers/touch';
+
+const OAK_PARK_ROW = /^Oak Park 0–3 Lions,/;
+
+async function openMatches(sample: string) {
+  const page = await openApp({ query: `sample=${sample}` });
+  await openHistory(page, 'Matches');
+  await getByTestId(page, 'match-row').first().waitFor();
+  return page;
+}
+
+function scrollDown(page: Page) {
+  return performGesture(page, createLine({ x: 200, y: 760 }, { x: 210, y: 260 }));
+}
+
+async function shareScorelessCard(page: Page) {
+  await tapControl(page, 'Share');
+  await tapControl(page, 'Leave the score off');
+  return receiveDownload(page, () => tapControl(page, 'Share card'));
+}
+
+describe('History', () => {
+  it('acceptance check 9: a match that is swiped and deleted stays deleted', async () => {
+    const page = await openMatches('season');
+
+    await swipeLeft(getControl(page, OAK_PARK_ROW));
+    await tapTestId(page, 'row-delete');
+    await tapTestId(page, 'dialog-confirm');
+    await getControl(page, 'Season: 4 won, 2 drawn, 1 lost').waitFor();
+    expect(await getControl(page, OAK_PARK_ROW).count()).toBe(0);
+
+    await relaunchApp(page);
+    await openHistory(page, 'Matches');
+    await getControl(page, /^Lions 1–2 Harbour FC,/).waitFor();
+    expect(await getControl(page, OAK_PARK_ROW).count()).toBe(0);
+  });
+
+  it('reveals no Delete button when the list is scrolled', async () => {
+    const page = await openMatches('season');
+
+    await scrollDown(page);
+
+    expect(await getByTestId(page, 'row-delete').count()).toBe(0);
+  });
+
+  it('renders only the rows near the viewport of 2,000 matches', async () => {
+    const page = await openMatches('large');
+
+    await scrollDown(page);
+
+    expect(await page.getByTestId('match-row').count()).toBeLessThan(50);
+  });
+
+  it('returns to the start of the list when the query changes', async () => {
+    const page = await openMatches('large');
+    await scrollDown(page);
+
+    await getControl(page, 'Search teams').fill('Lions');
+    await getByTestId(page, 'season-card').waitFor({ state: 'detached' });
+
+    expect((await getBox(getControl(page, /, Live,/))).y).toBeGreaterThan(200);
+  });
+});
+
+describe('result card', () => {
+  it('is a PNG of 1080 by 1080 pixels', async () => {
+    const page = await openApp({ query: 'sample=season' });
+    await openMatchDetail(page, 1);
+    await tapControl(page, 'Share');
+
+    const { bytes } = await receiveDownload(page, () => tapControl(page, 'Share card'));
+
+    const { width, height } = PNG.sync.read(bytes);
+    expect({ width, height }).toEqual({ width: 1080, height: 1080 });
+  });
+
+  it('has the same bytes for two results when the score is left off', async () => {
+    const page = await openApp({ query: 'sample=season' });
+    await openMatchDetail(page, 1);
+    const firstCard = await shareScorelessCard(page);
+
+    await getControl(page, 'Home score').fill('12');
+    const secondCard = await shareScorelessCard(page);
+
+    expect(secondCard.bytes.equals(firstCard.bytes)).toBe(true);
+  });
+});

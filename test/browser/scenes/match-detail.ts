@@ -1,0 +1,62 @@
+import type { Page } from 'playwright-core';
+import { openMatchDetail } from '../helpers/history';
+import type { Scene } from '../helpers/scenes';
+import { getByTestId, getControl, tapControl, tapTestId } from '../helpers/touch';
+
+/** Returns a scene that opens a row of a sample in Match Detail and then runs action. */
+function createScene(
+  name: string,
+  sample: 'season' | 'long',
+  rowIndex: number,
+  action?: (page: Page) => Promise<unknown>,
+): Scene {
+  return {
+    name,
+    query: `sample=${sample}`,
+    async open(page) {
+      await openMatchDetail(page, rowIndex);
+      await action?.(page);
+    },
+  };
+}
+
+function lowerScore(page: Page) {
+  return tapTestId(page, 'away-score-decrement');
+}
+
+function openShareSheet(page: Page) {
+  return tapControl(page, 'Share');
+}
+
+export const scenes: Scene[] = [
+  createScene('finished', 'season', 1),
+  createScene('live', 'season', 0),
+  createScene('shoot-out', 'season', 4),
+  createScene('longest-names', 'long', 0),
+  createScene('highest-score', 'long', 1),
+  createScene('timeline', 'season', 1, page =>
+    getByTestId(page, 'minutes-row').first().scrollIntoViewIfNeeded(),
+  ),
+  createScene('actions', 'season', 1, page => getControl(page, 'Delete').scrollIntoViewIfNeeded()),
+  createScene('errors', 'season', 1, async page => {
+    await getControl(page, 'Home team').fill('');
+    await getControl(page, 'Away score').fill('100');
+    await getControl(page, 'Seconds').fill('75');
+  }),
+  createScene('dropped-goal', 'season', 1, lowerScore),
+  createScene('date-picker', 'season', 1, page => tapTestId(page, 'match-date')),
+  createScene('discard', 'season', 1, async page => {
+    await lowerScore(page);
+    await tapControl(page, 'Back');
+  }),
+  createScene('resume-with-edits', 'season', 0, async page => {
+    await lowerScore(page);
+    await tapControl(page, 'Resume match');
+  }),
+  createScene('share', 'season', 3, openShareSheet),
+  createScene('share-longest-names', 'long', 1, openShareSheet),
+  createScene('share-without-score', 'season', 3, async page => {
+    await openShareSheet(page);
+    await tapControl(page, 'Leave the score off');
+  }),
+];
