@@ -52,9 +52,10 @@ export function launchApp(records: RecordSet = {}) {
 /** Kills the App, losing its pending writes, and launches it closedMs later on the stored data. */
 export function relaunchApp(services: FakeServices, closedMs = 0) {
   const store = services.store.clone();
+  const launchTimeMs = Date.now() + closedMs;
   screen.unmount();
   jest.clearAllTimers();
-  jest.setSystemTime(Date.now() + closedMs);
+  jest.setSystemTime(launchTimeMs);
   return renderApp(createFakeServices(store, services.fileStorage));
 }
 
