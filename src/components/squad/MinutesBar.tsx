@@ -1,8 +1,11 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Text } from '../../design-system';
+import { createThemedStyles, radii, spacing, Text, useWindowLayout } from '../../design-system';
 import { getWholeMinutes } from '../../domain/lineup/getWholeMinutes';
 import { formatCount } from '../../domain/text/text';
+
+/** In points at the default text size. In a narrower window the name needs the width of the bar. */
+const MIN_WINDOW_WIDTH_FOR_BAR = 270;
 
 interface MinutesBarProps {
   playedMs: number;
@@ -18,12 +21,16 @@ export function describeMinutes(playedMs: number): string {
 /** A player's share of the match as a bar, followed by the minutes. */
 export function MinutesBar({ playedMs, elapsedMs }: MinutesBarProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowLayout();
+  const hasBar = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BAR;
   const percentage = playedMs <= 0 ? 0 : Math.round(Math.min(1, playedMs / elapsedMs) * 100);
   return (
-    <View style={styles.container}>
-      <View style={styles.track}>
-        <View style={[styles.fill, { width: `${percentage}%` }]} />
-      </View>
+    <View style={[styles.container, hasBar && styles.containerWithBar]}>
+      {hasBar && (
+        <View style={styles.track}>
+          <View style={[styles.fill, { width: `${percentage}%` }]} />
+        </View>
+      )}
       <Text variant="number" align="right" testID="player-minutes" style={styles.minutes}>
         {`${getWholeMinutes(playedMs)}′`}
       </Text>
@@ -32,7 +39,8 @@ export function MinutesBar({ playedMs, elapsedMs }: MinutesBarProps): ReactEleme
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { width: '40%', flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  containerWithBar: { width: '38%' },
+  container: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   track: { flex: 1, height: 8, borderRadius: radii.pill, backgroundColor: colors.divider },
   fill: { height: '100%', borderRadius: radii.pill, backgroundColor: colors.primary },
   minutes: { minWidth: 38, fontSize: 20 },

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../design-system';
+import { spacing, Text, useWindowLayout } from '../../design-system';
 import type { Team } from '../../domain/shared/schema';
 import type { PlayerDetails } from '../../domain/squad/playerForm';
 import { ShirtNumber } from './ShirtNumber';
@@ -16,11 +16,16 @@ interface PlayerLineProps {
 
 /** The content of a player's row in a ListGroup. */
 export function PlayerLine({ player, team, badge, children }: PlayerLineProps): ReactElement {
+  const { isNarrow, isTablet } = useWindowLayout();
   return (
-    <View style={styles.line}>
-      <ShirtNumber number={player.number} team={team} />
+    <View style={[styles.line, isNarrow && styles.narrowLine, isTablet && styles.tabletLine]}>
+      <ShirtNumber number={player.number} team={team} size={isTablet ? 38 : 30} />
       <View style={styles.identity}>
-        <Text variant="bodyStrong" numberOfLines={2} style={styles.name}>
+        <Text
+          variant="bodyStrong"
+          numberOfLines={2}
+          style={[styles.name, isNarrow && styles.narrowName, isTablet && styles.tabletName]}
+        >
           {player.name}
         </Text>
         {badge}
@@ -39,6 +44,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
   },
+  narrowLine: { gap: spacing.sm, paddingHorizontal: spacing.sm },
+  tabletLine: { minHeight: 66, gap: spacing.lg, paddingHorizontal: spacing.lg },
   identity: {
     flex: 1,
     flexDirection: 'row',
@@ -47,4 +54,6 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   name: { flexShrink: 1 },
+  narrowName: { fontSize: 15 },
+  tabletName: { fontSize: 20 },
 });

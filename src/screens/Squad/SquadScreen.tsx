@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { ActionScreen, useHasSideActions } from '../../components/squad/ActionScreen';
 import { PlayerLine } from '../../components/squad/PlayerLine';
 import { SwipeableRow, useSwipeState } from '../../components/SwipeableRow';
 import {
@@ -9,7 +10,6 @@ import {
   Icon,
   ListGroup,
   Notice,
-  Screen,
   SectionLabel,
   spacing,
   useIsKeyboardVisible,
@@ -29,13 +29,14 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
   const swipeState = useSwipeState();
   const isKeyboardVisible = useIsKeyboardVisible();
   const { isNarrow, isShort } = useWindowLayout();
+  const hasSideActions = useHasSideActions();
   const [isAdding, setIsAdding] = useState(false);
   const [editedPlayer, setEditedPlayer] = useState<Player | null>(null);
   const isEmpty = players.length === 0;
   const isFull = players.length >= MAX_PLAYER_COUNT;
 
-  const footer = (
-    <View style={styles.footer}>
+  const actions = (
+    <View style={[styles.actions, !hasSideActions && styles.actionRow]}>
       <Button
         label="Paste a list"
         icon={isNarrow ? undefined : 'paste'}
@@ -55,51 +56,45 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
   );
 
   return (
-    <Screen
+    <ActionScreen
       header={<Header title="Squad" onBack={navigation.goBack} />}
-      footer={!isKeyboardVisible && footer}
-      contentStyle={styles.screenContent}
+      actions={(hasSideActions || !isKeyboardVisible) && actions}
+      isScrollEnabled={!swipeState.isSwiping}
     >
-      <ScrollView
-        scrollEnabled={!swipeState.isSwiping}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.scrollContent}
-      >
-        <TeamNameField />
-        {isFull && (
-          <Notice
-            message={`The squad is full at ${MAX_PLAYER_COUNT} players. Remove one to add another.`}
-          />
-        )}
-        {isEmpty ? (
-          <EmptyState
-            icon={isShort ? undefined : 'squad'}
-            title="No players yet"
-            message="Add your players to name scorers, share out the minutes and follow the season."
-          />
-        ) : (
-          <View style={styles.section}>
-            <SectionLabel>{`Players · ${players.length}`}</SectionLabel>
-            <ListGroup>
-              {sortPlayers(players).map(player => (
-                <SwipeableRow
-                  key={player.id}
-                  rowId={player.id}
-                  swipeState={swipeState}
-                  label={describePlayer(player)}
-                  testID="player-row"
-                  onPress={() => setEditedPlayer(player)}
-                  onDelete={() => requestRemoval(player)}
-                >
-                  <PlayerLine player={player}>
-                    <Icon name="edit" size={18} color="textSubdued" />
-                  </PlayerLine>
-                </SwipeableRow>
-              ))}
-            </ListGroup>
-          </View>
-        )}
-      </ScrollView>
+      <TeamNameField />
+      {isFull && (
+        <Notice
+          message={`The squad is full at ${MAX_PLAYER_COUNT} players. Remove one to add another.`}
+        />
+      )}
+      {isEmpty ? (
+        <EmptyState
+          icon={isShort ? undefined : 'squad'}
+          title="No players yet"
+          message="Add your players to name scorers, share out the minutes and follow the season."
+        />
+      ) : (
+        <View style={styles.section}>
+          <SectionLabel>{`Players · ${players.length}`}</SectionLabel>
+          <ListGroup>
+            {sortPlayers(players).map(player => (
+              <SwipeableRow
+                key={player.id}
+                rowId={player.id}
+                swipeState={swipeState}
+                label={describePlayer(player)}
+                testID="player-row"
+                onPress={() => setEditedPlayer(player)}
+                onDelete={() => requestRemoval(player)}
+              >
+                <PlayerLine player={player}>
+                  <Icon name="edit" size={18} color="textSubdued" />
+                </PlayerLine>
+              </SwipeableRow>
+            ))}
+          </ListGroup>
+        </View>
+      )}
       {isAdding && <AddPlayerSheet players={players} onClose={() => setIsAdding(false)} />}
       {editedPlayer && (
         <EditPlayerSheet
@@ -108,14 +103,13 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
           onClose={() => setEditedPlayer(null)}
         />
       )}
-    </Screen>
+    </ActionScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  screenContent: { padding: 0 },
-  scrollContent: { flexGrow: 1, gap: spacing.lg, padding: spacing.lg },
-  section: { gap: spacing.sm },
-  footer: { flexDirection: 'row', gap: spacing.md },
+  section: { gap: spacing.sm, marginTop: spacing.xs },
+  actions: { gap: spacing.md },
+  actionRow: { flexDirection: 'row' },
   fill: { flexGrow: 1, flexShrink: 1 },
 });

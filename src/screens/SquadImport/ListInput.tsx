@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Text, TextField, useIsKeyboardVisible, useWindowLayout } from '../../design-system';
 import { LIST_TOO_LONG_ERROR, MAX_LIST_LENGTH } from '../../domain/squad/paste/parseSquadList';
 
-const EXAMPLE_LIST = '7 Zoë Martin\n10 Ana de la Cruz\n1 Kai O’Neil';
+const EXAMPLE_LIST = 'For example:\n7 Zoë Martin\n10 Ana de la Cruz\n1 Kai O’Neil';
 const MIN_INPUT_HEIGHT = 92;
 
 interface ListInputProps {

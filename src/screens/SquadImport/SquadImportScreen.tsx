@@ -1,11 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
+import { ActionScreen } from '../../components/squad/ActionScreen';
 import {
   Button,
   DISCARD_CHANGES_REQUEST,
   Header,
-  Screen,
   showToast,
   useConfirm,
 } from '../../design-system';
@@ -92,17 +92,17 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
 
   const header = <Header title="Paste a list" onBack={navigation.goBack} />;
   if (step === 'input' || rows === null) {
-    const footer = <Button label="Preview" isDisabled={!hasText} onPress={showPreview} />;
+    const previewButton = <Button label="Preview" isDisabled={!hasText} onPress={showPreview} />;
     return (
-      <Screen key="input" header={header} footer={footer} isScrollable>
+      <ActionScreen key="input" header={header} actions={previewButton}>
         <ListInput text={text} error={error} onChangeText={changeText} onError={setError} />
-      </Screen>
+      </ActionScreen>
     );
   }
 
   const reviews = reviewImport(rows, players);
   const invalidCount = countReviews(reviews, 'invalid');
-  const footer = (
+  const saveButton = (
     <Button
       label={
         invalidCount > 0 ? `${formatCount(invalidCount, 'row')} to fix` : getSaveLabel(reviews)
@@ -113,8 +113,8 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
     />
   );
   return (
-    <Screen key="preview" header={header} footer={footer} isScrollable>
+    <ActionScreen key="preview" header={header} actions={saveButton}>
       <ImportPreview reviews={reviews} squadPlayers={players} onChangeRows={setRows} />
-    </Screen>
+    </ActionScreen>
   );
 }

@@ -1,0 +1,54 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FormScrollView, Screen, sizes, spacing, useWindowLayout } from '../../design-system';
+
+interface ActionScreenProps {
+  header: ReactNode;
+  /** Buttons that stay visible while children scroll. */
+  actions: ReactNode;
+  isScrollEnabled?: boolean;
+  children: ReactNode;
+}
+
+/** Returns true if ActionScreen puts its actions beside the content: on a phone in landscape. */
+export function useHasSideActions(): boolean {
+  const { isLandscape, isTablet } = useWindowLayout();
+  return isLandscape && !isTablet;
+}
+
+/** A scrolling screen with its actions beneath it, or beside it if the height is scarce. */
+export function ActionScreen({
+  header,
+  actions,
+  isScrollEnabled = true,
+  children,
+}: ActionScreenProps): ReactElement {
+  const hasSideActions = useHasSideActions();
+  return (
+    <Screen
+      header={header}
+      maxWidth={hasSideActions ? '100%' : sizes.contentWidth}
+      contentStyle={[styles.screen, hasSideActions && styles.sideBySideScreen]}
+    >
+      <FormScrollView
+        scrollEnabled={isScrollEnabled}
+        style={styles.scrollView}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </FormScrollView>
+      {actions ? (
+        <View style={[styles.actions, hasSideActions && styles.sideActions]}>{actions}</View>
+      ) : null}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { padding: 0, gap: 0 },
+  sideBySideScreen: { flexDirection: 'row' },
+  scrollView: { flex: 1 },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  actions: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  sideActions: { width: 250, justifyContent: 'flex-end', paddingLeft: 0 },
+});
