@@ -21,6 +21,7 @@ export { SegmentedControl, type Segment } from './components/SegmentedControl';
 export { Sheet } from './components/Sheet';
 export { TextField } from './components/TextField';
 export { hideToast, showToast, ToastHost } from './components/Toast';
+export { useAnnouncement } from './hooks/useAnnouncement';
 export { useEntranceProgress } from './hooks/useEntranceProgress';
 export { useIsKeyboardVisible } from './hooks/useIsKeyboardVisible';
 export { ReducedMotionProvider, useReducedMotion } from './hooks/useReducedMotion';

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, Animated, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { Scrim } from '../primitives/Scrim';
 import { Text } from '../primitives/Text';
@@ -37,7 +38,7 @@ export function Dialog<Value>({
 }: DialogProps<Value>): ReactElement {
   const progress = useEntranceProgress(durationsMs.entrance);
   const scale = progress.interpolate({ inputRange: [0, 1], outputRange: [0.94, 1] });
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   return (
     <SafeAreaView style={styles.container} onAccessibilityEscape={() => onClose(null)}>

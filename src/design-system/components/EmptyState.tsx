@@ -52,7 +52,7 @@ export function LoadingState({ label }: { label: string }): ReactElement {
   const { colors } = useTheme();
   return (
     <View style={styles.container}>
-      <ActivityIndicator size="large" color={colors.primary} aria-label={label} />
+      <ActivityIndicator size="large" color={colors.primary} aria-hidden />
       <Text color="textSubdued" align="center">
         {label}
       </Text>

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Text } from '../primitives/Text';
 import { spacing } from '../tokens/metrics';
 
@@ -14,6 +15,7 @@ export interface FieldProps {
 
 /** A label above a control, and an inline error beneath it. */
 export function Field({ label, detail, error, style, children }: FieldProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View style={[styles.field, style]}>
       {label !== undefined && (
@@ -30,7 +32,7 @@ export function Field({ label, detail, error, style, children }: FieldProps): Re
       )}
       {children}
       {error ? (
-        <Text variant="caption" color="destructive" role="alert" aria-live="polite">
+        <Text variant="caption" color="destructive" role="alert">
           {error}
         </Text>
       ) : null}

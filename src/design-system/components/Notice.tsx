@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { createThemedStyles } from '../themes/createThemedStyles';
@@ -14,10 +15,11 @@ interface NoticeProps {
 /** An inline warning that stays until its cause is gone or the user closes it. */
 export function Notice({ message, children }: NoticeProps): ReactElement {
   const styles = useStyles();
+  useAnnouncement(message);
   return (
     <View style={styles.notice}>
       <Icon name="warning" />
-      <Text variant="caption" role="alert" aria-live="polite" style={styles.message}>
+      <Text variant="caption" role="alert" style={styles.message}>
         {message}
       </Text>
       {children}

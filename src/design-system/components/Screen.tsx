@@ -10,6 +10,8 @@ interface ScreenProps {
   /** Stays at the bottom, above the keyboard. */
   footer?: ReactNode;
   isScrollable?: boolean;
+  /** False for a screen without fields, which must not shrink for the keyboard of a sheet. */
+  isKeyboardAvoided?: boolean;
   /** The content is centred and at most this wide. */
   maxWidth?: number | '100%';
   /** Overrides the content's 16-point padding and 12-point gap. */
@@ -22,6 +24,7 @@ export function Screen({
   header,
   footer,
   isScrollable = false,
+  isKeyboardAvoided = true,
   maxWidth = sizes.contentWidth,
   contentStyle,
   children,
@@ -31,6 +34,7 @@ export function Screen({
   const columnStyle = [styles.column, { maxWidth }];
   return (
     <KeyboardAvoidingView
+      enabled={isKeyboardAvoided}
       behavior="padding"
       // The keyboard covers the bottom inset, so that padding needs no room of its own.
       keyboardVerticalOffset={-insets.bottom}

@@ -1,6 +1,7 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, KeyboardAvoidingView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useWindowLayout } from '../hooks/useWindowLayout';
@@ -55,7 +56,7 @@ function SheetPanel({
   const isTitleHidden = isKeyboardVisible && isLandscape && !isTablet;
   const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(title), [title]);
+  useAnnouncement(title);
 
   async function requestClose(): Promise<void> {
     if (!hasUnsavedInput || (await requestConfirmation(DISCARD_CHANGES_REQUEST))) {
