@@ -5,13 +5,14 @@ import type { TacticContent } from './tactic';
 
 // Lengths are in design points. The PNG has 2 pixels per point.
 const SHORT_SIDE = 540;
-const MAX_LONG_SIDE = 1400;
 export const CAPTION_HEIGHT = 64;
 export const LEGEND_HEIGHT = 40;
 export const STEP_LABEL_HEIGHT = 32;
 export const STORYBOARD_GAP = 12;
 
 const STEPS_PER_PAGE = 6;
+/** The height divided by the width of an upright phone. */
+const PHONE_ASPECT_RATIO = 2.2;
 
 /** The content and layout of one exported image. Its short side is always 540. */
 export interface ExportPage extends Size {
@@ -35,31 +36,30 @@ interface Grid {
   reservedSize: Size;
 }
 
-/** Returns the layouts of grid with the largest boards, for a tall image and for a wide one. */
-function createLayouts({ columnCount, rowCount, reservedSize }: Grid, metres: Size): PageLayout[] {
-  const maxSizes = [
-    { width: SHORT_SIDE, height: MAX_LONG_SIDE },
-    { width: MAX_LONG_SIDE, height: SHORT_SIDE },
-  ];
-  return maxSizes.map(maxSize => {
-    const scale = Math.min(
-      (maxSize.width - reservedSize.width) / (columnCount * metres.width),
-      (maxSize.height - reservedSize.height) / (rowCount * metres.height),
-    );
-    const boardSize = { width: metres.width * scale, height: metres.height * scale };
-    return {
-      width: Math.max(SHORT_SIDE, Math.round(columnCount * boardSize.width + reservedSize.width)),
-      height: Math.max(SHORT_SIDE, Math.round(rowCount * boardSize.height + reservedSize.height)),
-      columnCount,
-      boardSize,
-    };
-  });
+/** Returns the layout in which grid fills an image whose short side is SHORT_SIDE. */
+function createLayout({ columnCount, rowCount, reservedSize }: Grid, metres: Size): PageLayout {
+  const scale = Math.max(
+    (SHORT_SIDE - reservedSize.width) / (columnCount * metres.width),
+    (SHORT_SIDE - reservedSize.height) / (rowCount * metres.height),
+  );
+  const boardSize = { width: metres.width * scale, height: metres.height * scale };
+  return {
+    width: Math.round(columnCount * boardSize.width + reservedSize.width),
+    height: Math.round(rowCount * boardSize.height + reservedSize.height),
+    columnCount,
+    boardSize,
+  };
 }
 
-function selectLayout(grids: Grid[], metres: Size): PageLayout {
-  return grids
-    .flatMap(grid => createLayouts(grid, metres))
-    .reduce((best, layout) => (layout.boardSize.width > best.boardSize.width ? layout : best));
+/** Returns the width of a board, in screen widths, when an upright phone shows the whole image. */
+function getDisplayedBoardWidth({ width, height, boardSize }: PageLayout): number {
+  return boardSize.width * Math.min(1 / width, PHONE_ASPECT_RATIO / height);
+}
+
+function selectMostReadableLayout(layouts: PageLayout[]): PageLayout {
+  return layouts.reduce((best, layout) =>
+    getDisplayedBoardWidth(layout) > getDisplayedBoardWidth(best) ? layout : best,
+  );
 }
 
 function listStoryboardGrids(stepCount: number, hasLegend: boolean): Grid[] {
@@ -92,14 +92,15 @@ export function createExportPages(content: TacticContent): ExportPage[] {
       rowCount: 1,
       reservedSize: { width: 0, height: CAPTION_HEIGHT },
     };
-    const layout = selectLayout([grid], metres);
+    const layout = createLayout(grid, metres);
     return [{ ...layout, steps: allSteps, firstStepIndex: 0, isStoryboard: false, legend: [] }];
   }
   return Array.from({ length: Math.ceil(allSteps.length / STEPS_PER_PAGE) }, (_, pageIndex) => {
     const firstStepIndex = pageIndex * STEPS_PER_PAGE;
     const steps = allSteps.slice(firstStepIndex, firstStepIndex + STEPS_PER_PAGE);
     const legend = listLineTypes(steps);
-    const layout = selectLayout(listStoryboardGrids(steps.length, legend.length > 0), metres);
+    const grids = listStoryboardGrids(steps.length, legend.length > 0);
+    const layout = selectMostReadableLayout(grids.map(grid => createLayout(grid, metres)));
     return { ...layout, steps, firstStepIndex, isStoryboard: true, legend };
   });
 }

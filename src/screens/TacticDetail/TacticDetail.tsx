@@ -12,7 +12,7 @@ import {
   useTheme,
 } from '../../design-system';
 import { formatRelativeDate } from '../../domain/history/dates';
-import { listBoardFacts } from '../../domain/tactic/describeTactic';
+import { listBoardFacts } from '../../domain/tactic/listBoardFacts';
 import type { Tactic } from '../../domain/tactic/schema';
 import { useServices } from '../../services/ServicesContext';
 import { useTacticImages } from '../shared/tactic/useTacticImages';

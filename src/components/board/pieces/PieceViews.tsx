@@ -23,6 +23,8 @@ import { SchematicTokenShape, TokenShape } from './TokenShape';
 
 /** The part of a transition during which pieces wait, so that the step's arrows can be read. */
 const MOTION_START_PROGRESS = 0.15;
+/** In points. Rounding a dropped piece's position moves it by less, which needs no animation. */
+const MIN_GLIDE_DISTANCE = 0.25;
 
 export interface PieceHandle {
   moveTo(point: PitchPoint): void;
@@ -127,7 +129,7 @@ export function MovablePiece({
 
   const glideToPiece = useCallback(() => {
     setIsDragged(false);
-    if (targetRef.current.x === x && targetRef.current.y === y) {
+    if (Math.hypot(targetRef.current.x - x, targetRef.current.y - y) < MIN_GLIDE_DISTANCE) {
       return;
     }
     targetRef.current = { x, y };

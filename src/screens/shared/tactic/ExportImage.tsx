@@ -15,7 +15,7 @@ import type { TacticContent } from '../../../domain/tactic/tactic';
 import { countCharacters } from '../../../domain/text/text';
 
 /** A longer name is set smaller, on up to two lines. */
-const MAX_LARGE_NAME_LENGTH = 20;
+const MAX_LARGE_NAME_LENGTH = 22;
 
 interface ExportImageProps {
   content: TacticContent;
@@ -50,7 +50,7 @@ function Storyboard(props: ExportImageProps): ReactElement {
   return (
     <View>
       {rows.map((indexes, rowIndex) => (
-        <View key={rowIndex} style={[styles.row, { gap: STORYBOARD_GAP * scale }]}>
+        <View key={rowIndex} style={[styles.row, styles.centred, { gap: STORYBOARD_GAP * scale }]}>
           {indexes.map(index => (
             <View key={index}>
               <View style={[styles.stepLabel, { height: STEP_LABEL_HEIGHT * scale }]}>
@@ -105,7 +105,7 @@ function formatStepRange(
 
 function Caption({ content, page, scale }: ExportImageProps): ReactElement {
   const { colors } = useTheme();
-  const nameFontSize = countCharacters(content.name) > MAX_LARGE_NAME_LENGTH ? 20 : 25;
+  const nameFontSize = countCharacters(content.name) > MAX_LARGE_NAME_LENGTH ? 18 : 25;
   const stripStyle = {
     height: CAPTION_HEIGHT * scale,
     paddingHorizontal: 20 * scale,

@@ -24,15 +24,19 @@ const MAX_BATCH_REQUEST_COUNT = 8;
 
 const ThumbnailQueueContext = createContext<ThumbnailQueue | null>(null);
 
-/** Step 1 of tactic. A full pitch fits best in landscape, and a half in portrait. */
+/**
+ * Step 1 of tactic, without player names, which would be illegible. A full pitch fits best in
+ * landscape, and a half in portrait.
+ */
 function ThumbnailImage({ tactic, scale }: { tactic: Tactic; scale: number }): ReactElement {
   const boxSize = { width: THUMBNAIL_SIZE.width * scale, height: THUMBNAIL_SIZE.height * scale };
   const orientation = tactic.pitchView === 'full' ? 'landscape' : 'portrait';
+  const tokens = tactic.tokens.map(token => ({ ...token, player: undefined }));
   return (
     <View style={styles.image}>
       <BoardView
         projection={createProjection(boxSize, orientation, tactic.pitchView)}
-        step={tactic}
+        step={{ ...tactic, tokens }}
         hasBuildOutLines={tactic.hasBuildOutLines}
         hasFrame={false}
       />
