@@ -1,7 +1,40 @@
 import type { ReactElement } from 'react';
-import { Header, Screen } from '../../design-system';
+import { StyleSheet, View } from 'react-native';
+import { Header, Screen, sizes, spacing, useWindowLayout } from '../../design-system';
 import type { ScreenProps } from '../routes';
+import { AboutSection } from './about/AboutSection';
+import { AppearanceSection } from './AppearanceSection';
+import { BackupSection } from './backup/BackupSection';
+import { TeamNamesSection } from './TeamNamesSection';
+
+const TWO_COLUMN_MIN_WIDTH = 660;
 
 export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactElement {
-  return <Screen header={<Header title="Settings" onBack={navigation.goBack} />}>{null}</Screen>;
+  const { width, isLandscape } = useWindowLayout();
+  const hasTwoColumns = isLandscape && width >= TWO_COLUMN_MIN_WIDTH;
+  const columnStyle = [styles.sections, hasTwoColumns && styles.column];
+  return (
+    <Screen
+      header={<Header title="Settings" onBack={navigation.goBack} />}
+      isScrollable
+      maxWidth={hasTwoColumns ? sizes.wideContentWidth : sizes.contentWidth}
+    >
+      <View style={[styles.sections, hasTwoColumns && styles.row]}>
+        <View style={columnStyle}>
+          <TeamNamesSection />
+          <AppearanceSection />
+        </View>
+        <View style={columnStyle}>
+          <BackupSection />
+          <AboutSection />
+        </View>
+      </View>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  sections: { gap: spacing.xl },
+  row: { flexDirection: 'row' },
+  column: { flex: 1 },
+});

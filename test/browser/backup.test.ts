@@ -1,0 +1,39 @@
+import { readFile } from 'node:fs/promises';
+import { readStoredFixture } from '../fixtures/backup';
+import { openApp, relaunchApp } from './helpers/openApp';
+import { pickFile } from './helpers/pickFile';
+
+async function restoreOnNewDevice(backupText: string) {
+  const page = await openApp();
+  await page.getByRole('button', { name: 'Settings' }).tap();
+  await pickFile(page, 'restore', backupText);
+  await page.getByTestId('dialog-confirm').tap();
+  await page.getByText('Restore complete').waitFor();
+  await relaunchApp(page);
+  return page;
+}
+
+it('moves the history to a new device through a backup file', async () => {
+  const oldPage = await openApp({ query: 'sample=season' });
+  const historySummary = await oldPage.getByText(/\d+ tactics · \d+ matches/).innerText();
+  await oldPage.getByRole('button', { name: 'Settings' }).tap();
+  await oldPage.getByTestId('back-up').tap();
+  const [download] = await Promise.all([
+    oldPage.waitForEvent('download'),
+    oldPage.getByRole('button', { name: 'Save file' }).tap(),
+  ]);
+
+  const newPage = await restoreOnNewDevice(await readFile(await download.path(), 'utf8'));
+
+  expect(await newPage.getByText(/\d+ tactics · \d+ matches/).innerText()).toBe(historySummary);
+});
+
+it('regenerates the thumbnails of restored tactics', async () => {
+  const page = await restoreOnNewDevice(readStoredFixture('backup-v1.json'));
+
+  await page.getByTestId('open-history').tap();
+
+  const images = page.getByTestId('tactic-thumbnail').locator('img');
+  await images.nth(1).waitFor({ state: 'attached' });
+  expect(await images.count()).toBe(2);
+});

@@ -1,0 +1,99 @@
+import type { Page } from 'playwright-core';
+import { createSeasonMatches } from '../../../dev/samples/matches';
+import { SEASON_SQUAD } from '../../../dev/samples/squad';
+import { createLongTactics, createSeasonTactics } from '../../../dev/samples/tactics';
+import { DEFAULT_SETTINGS } from '../../../src/domain/settings/schema';
+import { createBackupText, readStoredFixture } from '../../fixtures/backup';
+import { pickFile } from '../helpers/pickFile';
+import type { Scene } from '../helpers/scenes';
+
+const SEASON_TACTICS = createSeasonTactics(Date.now());
+const SEASON_TEXT = createBackupText({
+  tactics: SEASON_TACTICS,
+  matches: createSeasonMatches(Date.now()),
+  squad: SEASON_SQUAD,
+  settings: { ...DEFAULT_SETTINGS, updatedAt: SEASON_SQUAD.updatedAt },
+});
+const DAMAGED_TEXT = readStoredFixture('backup-v1.json').replace('"teamSize":7', '"teamSize":0');
+const TACTIC_TEXT = createBackupText({ tactics: SEASON_TACTICS.slice(1, 2) });
+const LONG_TACTIC_TEXT = createBackupText({ tactics: createLongTactics(Date.now()).slice(0, 1) });
+
+function tapButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true }).tap();
+}
+
+/** Returns a scene that opens Settings and then runs steps in order. */
+function createScene(name: string, query: string, ...steps: ((page: Page) => unknown)[]): Scene {
+  return {
+    name,
+    query,
+    async open(page) {
+      await tapButton(page, 'Settings');
+      for (const runStep of steps) {
+        await runStep(page);
+      }
+    },
+  };
+}
+
+function pickBackup(text: string) {
+  return (page: Page) => pickFile(page, 'restore', text, 'Chalkwhistle backup 2027-01-05.json');
+}
+
+function pickTactic(text: string) {
+  return (page: Page) => pickFile(page, 'import-tactic', text);
+}
+
+function confirmSheet(page: Page) {
+  return page.getByTestId('dialog-confirm').tap();
+}
+
+async function startBackup(page: Page) {
+  await page.getByTestId('back-up').tap();
+}
+
+function waitForBackup(page: Page) {
+  return page.getByText('Backup ready').waitFor();
+}
+
+/** Makes the browser's storage stop responding, so that a task stays in progress. */
+function stallStorage(page: Page) {
+  return page.evaluate(
+    `Object.defineProperty(IDBTransaction.prototype, 'oncomplete', { set() {} })`,
+  );
+}
+
+function fillStorage(page: Page) {
+  return page.evaluate(`void (IDBObjectStore.prototype.put = () => { throw new Error('Quota') })`);
+}
+
+async function enterInvalidNames(page: Page) {
+  await page.getByLabel('Home team').fill('');
+  await page.getByLabel('Away team').fill('Borussia Mönchengladbach Juniors');
+}
+
+export const scenes: Scene[] = [
+  createScene('default', 'sample=season'),
+  createScene('longest-names', 'sample=long'),
+  createScene('name-errors', '', enterInvalidNames),
+  createScene('history-loading', 'sample=season&storage=history-loading', page =>
+    page.getByText('Available once').scrollIntoViewIfNeeded(),
+  ),
+  createScene('about', '', page => page.getByLabel('Lucide icons').scrollIntoViewIfNeeded()),
+  createScene('licence', '', page => tapButton(page, 'Barlow fonts')),
+  createScene('backup-progress', 'sample=season', stallStorage, startBackup),
+  createScene('backup-ready', 'sample=season', startBackup, waitForBackup),
+  createScene('backup-error', '', fillStorage, startBackup),
+  createScene('restore-preview', '', pickBackup(SEASON_TEXT)),
+  createScene('restore-warnings', 'sample=long', pickBackup(DAMAGED_TEXT)),
+  createScene('restore-nothing-new', '', pickBackup(createBackupText())),
+  createScene('restore-truncated', '', pickBackup(SEASON_TEXT.slice(0, 900))),
+  createScene('restore-progress', '', pickBackup(SEASON_TEXT), stallStorage, confirmSheet),
+  createScene('restore-error', 'storage=error', pickBackup(SEASON_TEXT), confirmSheet),
+  createScene('restore-result', '', pickBackup(SEASON_TEXT), confirmSheet, page =>
+    page.getByText('Restore complete').waitFor(),
+  ),
+  createScene('import-preview', '', pickTactic(TACTIC_TEXT)),
+  createScene('import-longest-name', '', pickTactic(LONG_TACTIC_TEXT)),
+  createScene('import-result', '', pickTactic(TACTIC_TEXT), confirmSheet),
+];
