@@ -1,22 +1,13 @@
 import type { Page } from 'playwright-core';
-import { createSeasonMatches } from '../../../dev/samples/matches';
-import { SEASON_SQUAD } from '../../../dev/samples/squad';
-import { createLongTactics, createSeasonTactics } from '../../../dev/samples/tactics';
-import { DEFAULT_SETTINGS } from '../../../src/domain/settings/schema';
 import { createBackupText, readStoredFixture } from '../../fixtures/backup';
 import { pickFile } from '../helpers/pickFile';
 import type { Scene } from '../helpers/scenes';
 
-const SEASON_TACTICS = createSeasonTactics(Date.now());
-const SEASON_TEXT = createBackupText({
-  tactics: SEASON_TACTICS,
-  matches: createSeasonMatches(Date.now()),
-  squad: SEASON_SQUAD,
-  settings: { ...DEFAULT_SETTINGS, updatedAt: SEASON_SQUAD.updatedAt },
-});
-const DAMAGED_TEXT = readStoredFixture('backup-v1.json').replace('"teamSize":7', '"teamSize":0');
-const TACTIC_TEXT = createBackupText({ tactics: SEASON_TACTICS.slice(1, 2) });
-const LONG_TACTIC_TEXT = createBackupText({ tactics: createLongTactics(Date.now()).slice(0, 1) });
+const BACKUP_TEXT = readStoredFixture('backup-v1.json');
+const DAMAGED_TEXT = BACKUP_TEXT.replace('"teamSize":7', '"teamSize":0');
+const [TACTIC] = JSON.parse(BACKUP_TEXT).tactics;
+const TACTIC_TEXT = createBackupText({ tactics: [{ ...TACTIC, pitchView: 'full' }] });
+const LONG_TACTIC_TEXT = createBackupText({ tactics: [{ ...TACTIC, name: 'W'.repeat(40) }] });
 
 function tapButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).tap();
@@ -84,13 +75,13 @@ export const scenes: Scene[] = [
   createScene('backup-progress', 'sample=season', stallStorage, startBackup),
   createScene('backup-ready', 'sample=season', startBackup, waitForBackup),
   createScene('backup-error', '', fillStorage, startBackup),
-  createScene('restore-preview', '', pickBackup(SEASON_TEXT)),
+  createScene('restore-preview', '', pickBackup(BACKUP_TEXT)),
   createScene('restore-warnings', 'sample=long', pickBackup(DAMAGED_TEXT)),
   createScene('restore-nothing-new', '', pickBackup(createBackupText())),
-  createScene('restore-truncated', '', pickBackup(SEASON_TEXT.slice(0, 900))),
-  createScene('restore-progress', '', pickBackup(SEASON_TEXT), stallStorage, confirmSheet),
-  createScene('restore-error', 'storage=error', pickBackup(SEASON_TEXT), confirmSheet),
-  createScene('restore-result', '', pickBackup(SEASON_TEXT), confirmSheet, page =>
+  createScene('restore-truncated', '', pickBackup(BACKUP_TEXT.slice(0, 900))),
+  createScene('restore-progress', '', pickBackup(BACKUP_TEXT), stallStorage, confirmSheet),
+  createScene('restore-error', 'storage=error', pickBackup(BACKUP_TEXT), confirmSheet),
+  createScene('restore-result', '', pickBackup(BACKUP_TEXT), confirmSheet, page =>
     page.getByText('Restore complete').waitFor(),
   ),
   createScene('import-preview', '', pickTactic(TACTIC_TEXT)),
