@@ -3,8 +3,8 @@ import { sizes, spacing, useWindowLayout } from '../../design-system';
 import { createProjection, type Projection, type Size } from '../../domain/geometry/projection';
 import type { Tactic } from '../../domain/tactic/schema';
 
-const MIN_SIDE_COLUMN_WIDTH = 300;
-const MIN_PREVIEW_HEIGHT = 300;
+const MIN_SIDE_COLUMN_WIDTH = 310;
+const MIN_PREVIEW_HEIGHT = 280;
 const CONTROLS_HEIGHT = sizes.touchTarget + spacing.md;
 /** The title, the edit button, the gaps and a row and a half of actions, which shows that more follow. */
 const PHONE_RESERVED_HEIGHT = 212;

@@ -12,7 +12,7 @@ import {
 } from '../../../design-system';
 import type { Playback } from './usePlayback';
 
-const GAP = 6;
+const GAP = spacing.xs;
 const STEP_INTERVAL = sizes.touchTarget + GAP;
 
 interface PlaybackProps {
@@ -136,8 +136,8 @@ export function PlaybackControls({ playback, children }: PlaybackControlsProps):
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
   stepScrollView: { flexGrow: 0, flexShrink: 1 },
-  hint: { flexShrink: 1, paddingLeft: spacing.xs },
-  trailingOptions: { flexGrow: 1, alignItems: 'flex-end', paddingLeft: spacing.xs },
+  hint: { flexShrink: 1, paddingHorizontal: spacing.xs },
+  trailingOptions: { flexGrow: 1, alignItems: 'flex-end' },
   button: {
     alignItems: 'center',
     justifyContent: 'center',
