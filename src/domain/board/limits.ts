@@ -1,3 +1,4 @@
+import { countMaxUtf8Bytes } from '../text/countMaxUtf8Bytes';
 import {
   MAX_STEP_COUNT,
   MAX_STROKE_COUNT,
@@ -23,11 +24,9 @@ function countStrokeBytes(stroke: Stroke): number {
 /** Returns an upper bound of the UTF-8 size of the JSON of board. */
 export function countBoardBytes(board: Board): number {
   const json = JSON.stringify(mapSteps(board, step => ({ ...step, strokes: [] })));
-  // A UTF-16 code unit outside ASCII takes at most 3 bytes.
-  const nonAsciiCount = json.match(/[\u0080-\uffff]/g)?.length ?? 0;
   return getSteps(board)
     .flatMap(step => step.strokes)
-    .reduce((total, stroke) => total + countStrokeBytes(stroke), json.length + 2 * nonAsciiCount);
+    .reduce((total, stroke) => total + countStrokeBytes(stroke), countMaxUtf8Bytes(json));
 }
 
 interface Limit {

@@ -28,34 +28,35 @@ interface Restart {
   opposingTeam: Record<number, Position>;
 }
 
+/** The attackers start at the edge of the area, which leaves room to draw their runs. */
 const CORNER: Restart = {
   ball: [103.4, 32.4],
   takerRole: 7,
   kickingTeam: {
     1: [20, 0],
-    2: [81, 15], // Edge of the area
-    3: [63, -8], // Cover
-    4: [63, 9], // Cover
-    5: [91, -3],
-    6: [91, 9.5], // Near post
+    2: [77, 16], // Rebound
+    3: [62, -9], // Cover
+    4: [62, 9], // Cover
+    5: [85.5, -10],
+    6: [85, 4],
     7: [99.2, 31.2],
-    8: [81, -6], // Edge of the area
-    9: [91, 3],
-    10: [88, 25], // Short option
-    11: [91, -9.5], // Far post
+    8: [75, -7], // Rebound
+    9: [86, -3],
+    10: [86, 27], // Short option
+    11: [86, -21], // Far post
   },
   opposingTeam: {
     1: [102.2, 0],
-    2: [96.7, -2.5],
-    3: [102.2, 6], // Near post
-    4: [102.2, -6], // Far post
-    5: [96.7, 3.3],
-    6: [96.7, -8.3],
-    7: [85.5, 0], // Runners
-    8: [85, 9], // Edge of the area
-    9: [97.4, 9.5], // Near-post zone
-    10: [70, 1], // Outlet
-    11: [94, 19], // Short option
+    2: [97.5, -4.5],
+    3: [102.2, 6.5], // Near post
+    4: [90.5, -14.5], // Runners
+    5: [97, 3],
+    6: [100, -11], // Far post
+    7: [90, 9], // Runners
+    8: [78, 4], // Rebound
+    9: [99, 12.5], // Near-post zone
+    10: [68, 0], // Outlet
+    11: [91, 21], // Short option
   },
 };
 
@@ -64,29 +65,29 @@ const FREE_KICK: Restart = {
   takerRole: 7,
   kickingTeam: {
     1: [20, 0],
-    2: [76, 24], // Overlap
-    3: [62, -9], // Cover
-    4: [62, 8], // Cover
-    5: [85, -13],
-    6: [85, -24.3],
+    2: [76, 25], // Overlap
+    3: [64, -17], // Cover
+    4: [65, 14], // Cover
+    5: [85, -17.5],
+    6: [58, -1], // Cover
     7: [76.5, 9.8],
-    8: [73, -7], // Rebound
-    9: [85, -7.3],
+    8: [72, -7], // Rebound
+    9: [85, -10.5],
     10: [76.5, 4], // Second taker
-    11: [85, -18.6],
+    11: [85, -24.5],
   },
   opposingTeam: {
     1: [102.2, -1],
-    2: [90.5, -9],
-    3: [90.5, 20], // Overlap
-    4: [90.5, -20.2],
-    5: [90.5, -14.6],
-    6: [90.5, -3.4],
+    2: [90.5, -8],
+    3: [87, 24], // Overlap
+    4: [82, -3], // Short pass
+    5: [90.5, -15],
+    6: [90.5, -22],
     7: [90, 7.8], // Wall
     8: [90, 13.3], // Wall
     9: [90, 2.3], // Wall
-    10: [67, 0], // Outlet
-    11: [79, -14], // Rebound
+    10: [66, 1], // Outlet
+    11: [77, -14], // Rebound
   },
 };
 

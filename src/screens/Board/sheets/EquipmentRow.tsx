@@ -1,17 +1,39 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { ItemShape } from '../../../components/board/pieces/ItemShape';
 import {
   createThemedStyles,
-  Icon,
+  pitchColors,
   radii,
   sizes,
   spacing,
   Text,
   Touchable,
-  type IconName,
 } from '../../../design-system';
 import { ITEM_LABELS } from '../../../domain/board/describePiece';
 import { DEFAULT_ZONE, type ItemContent } from '../../../domain/board/items';
+import { getHalfExtent } from '../../../domain/geometry/pitch';
+import { createProjection, projectExtent } from '../../../domain/geometry/projection';
+
+/** scale is in points per metre; it gives the samples a similar size. */
+const TILES: { content: ItemContent; sample?: ItemContent; scale: number }[] = [
+  { content: { kind: 'ball' }, scale: 8 },
+  { content: { kind: 'cone' }, scale: 8 },
+  { content: { kind: 'mini-goal' }, scale: 5.5 },
+  { content: DEFAULT_ZONE, sample: { kind: 'zone', sizeX: 0.05, sizeY: 0.1 }, scale: 5 },
+  { content: { kind: 'note', text: 'Aa' }, scale: 6 },
+];
+
+function ItemSample({ content, scale }: { content: ItemContent; scale: number }): ReactElement {
+  const item = { ...content, id: 'sample', x: 0, y: 0.5 };
+  const projection = { ...createProjection({ width: 1, height: 1 }, 'portrait'), scale };
+  const { width, height } = projectExtent(getHalfExtent(item), projection);
+  return (
+    <View aria-hidden style={{ width: 2 * width, height: 2 * height }}>
+      <ItemShape item={item} projection={projection} />
+    </View>
+  );
+}
 
 interface EquipmentRowProps {
   onAddItem(content: ItemContent): void;
@@ -20,20 +42,20 @@ interface EquipmentRowProps {
 
 export function EquipmentRow({ onAddItem, onAddNote }: EquipmentRowProps): ReactElement {
   const styles = useStyles();
-  const tiles: { kind: ItemContent['kind']; icon: IconName; onPress(): void }[] = [
-    { kind: 'ball', icon: 'ball', onPress: () => onAddItem({ kind: 'ball' }) },
-    { kind: 'cone', icon: 'cone', onPress: () => onAddItem({ kind: 'cone' }) },
-    { kind: 'mini-goal', icon: 'goal', onPress: () => onAddItem({ kind: 'mini-goal' }) },
-    { kind: 'zone', icon: 'zone', onPress: () => onAddItem(DEFAULT_ZONE) },
-    { kind: 'note', icon: 'note', onPress: onAddNote },
-  ];
   return (
     <View style={styles.row}>
-      {tiles.map(({ kind, icon, onPress }) => (
-        <Touchable key={kind} aria-label={ITEM_LABELS[kind]} style={styles.tile} onPress={onPress}>
-          <Icon name={icon} size={24} />
-          <Text variant="control" align="center" style={styles.label}>
-            {ITEM_LABELS[kind]}
+      {TILES.map(({ content, sample = content, scale }) => (
+        <Touchable
+          key={content.kind}
+          aria-label={ITEM_LABELS[content.kind]}
+          style={styles.tile}
+          onPress={content.kind === 'note' ? onAddNote : () => onAddItem(content)}
+        >
+          <View style={styles.grass}>
+            <ItemSample content={sample} scale={scale} />
+          </View>
+          <Text variant="control" align="center" maxFontSizeMultiplier={1.1} style={styles.label}>
+            {ITEM_LABELS[content.kind]}
           </Text>
         </Touchable>
       ))}
@@ -42,18 +64,20 @@ export function EquipmentRow({ onAddItem, onAddNote }: EquipmentRowProps): React
 }
 
 const useStyles = createThemedStyles(colors => ({
-  row: { flexDirection: 'row', gap: 6 },
+  row: { flexDirection: 'row', gap: spacing.xs },
   tile: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 0,
-    alignItems: 'center',
-    gap: spacing.xs,
-    paddingVertical: spacing.sm,
+    flex: 1,
     borderWidth: sizes.border,
     borderColor: colors.divider,
     borderRadius: radii.md,
     backgroundColor: colors.surface,
+    overflow: 'hidden',
   },
-  label: { fontSize: 12 },
+  grass: {
+    height: 44,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: pitchColors.stripeDark,
+  },
+  label: { paddingVertical: spacing.xs, fontSize: 12 },
 }));

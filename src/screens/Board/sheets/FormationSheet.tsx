@@ -18,9 +18,30 @@ interface FormationSheetProps {
   onClose(): void;
 }
 
+/** Spreads a formation, which occupies one half, over the full pitch. */
+const SPREAD_FACTOR = 1.8;
+
+function createPicture(
+  formation: Formation,
+  team: Team,
+  isHalfPitch: boolean,
+): Pick<Preset, 'step' | 'pitchView'> {
+  const tokens = createTeamTokens(formation, team);
+  if (isHalfPitch) {
+    const pitchView = team === 'home' ? 'own-half' : 'attacking-half';
+    return { step: { tokens, strokes: [], items: [] }, pitchView };
+  }
+  const goalLineX = team === 'home' ? 0 : 1;
+  const spreadTokens = tokens.map(token => ({
+    ...token,
+    x: goalLineX + (token.x - goalLineX) * SPREAD_FACTOR,
+  }));
+  return { step: { tokens: spreadTokens, strokes: [], items: [] }, pitchView: 'full' };
+}
+
 /** A team size only filters the presets. Choosing a preset changes the board. */
 export function FormationSheet({ board, onEdit, onClose }: FormationSheetProps): ReactElement {
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, isShort } = useWindowLayout();
   const updateSettings = useSettingsStore(state => state.updateRecord);
   const [team, setTeam] = useState<Team>('home');
   const [teamSize, setTeamSize] = useState(board.teamSize);
@@ -34,8 +55,7 @@ export function FormationSheet({ board, onEdit, onClose }: FormationSheetProps):
 
   const presets = listFormations(teamSize).map<Preset>(formation => ({
     label: formation.name,
-    step: { tokens: createTeamTokens(formation, team), strokes: [], items: [] },
-    pitchView: team === 'home' ? 'own-half' : 'attacking-half',
+    ...createPicture(formation, team, isShort),
     isSelected: hasTeam(board, team) && board.formations[team] === formation.name,
     onPress: () => selectFormation(formation),
   }));

@@ -59,7 +59,11 @@ function createPanHandlers(getListeners: () => TouchListeners): GestureResponder
         endPrimaryTouch(event);
       }
     },
-    onPanResponderRelease: endPrimaryTouch,
+    onPanResponderRelease(event) {
+      // The touch is consumed: it must not also press a sheet that has opened beneath the finger.
+      event.preventDefault();
+      endPrimaryTouch(event);
+    },
     onPanResponderTerminate() {
       primaryTouch = null;
       getListeners().onCancel();
