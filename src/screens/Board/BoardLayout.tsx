@@ -40,6 +40,7 @@ export function StackedLayout(props: BoardLayoutProps): ReactElement {
   const phonePadding = width < FULL_MARGIN_WIDTH ? spacing.sm : spacing.md;
   return (
     <Screen
+      isKeyboardAvoided={false}
       maxWidth="100%"
       contentStyle={[styles.stackedContent, { padding: isTablet ? spacing.lg : phonePadding }]}
       header={
@@ -62,7 +63,7 @@ export function StackedLayout(props: BoardLayoutProps): ReactElement {
 /** The controls are on both sides of the pitch: a phone in landscape. */
 export function SideLayout(props: BoardLayoutProps): ReactElement {
   return (
-    <Screen maxWidth="100%" contentStyle={styles.sideContent}>
+    <Screen isKeyboardAvoided={false} maxWidth="100%" contentStyle={styles.sideContent}>
       {props.toolbar}
       <View style={styles.pitchColumn}>
         {props.surface}
