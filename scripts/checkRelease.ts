@@ -18,6 +18,7 @@ import {
   checkPrivacyManifest,
   checkXcodeFiles,
 } from './release/ios';
+import { checkMaestroFlows } from './release/maestro';
 import { checkAutolinking, checkCodegen, checkPatches } from './release/nativeLibraries';
 
 /** Throws on failure. It can return a measurement to print. */
@@ -35,6 +36,7 @@ const CHECKS_BY_TITLE: Record<string, Check> = {
   'iOS icon and launch screen assets exist': checkAssetCatalog,
   "Privacy manifest includes every library's reasons": checkPrivacyManifest,
   'Fonts are linked on both platforms': checkFonts,
+  'Maestro flows parse and their test ids exist': checkMaestroFlows,
   'Patches are applied': checkPatches,
   'Autolinking finds every native library': checkAutolinking,
   'Codegen generates code for every native library': checkCodegen,

@@ -1,0 +1,6 @@
+appId: com.chalkwhistle.app
+---
+- launchApp:
+    clearState: true
+- assertVisible:
+    id: open-board
