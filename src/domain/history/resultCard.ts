@@ -5,6 +5,10 @@ import type { Match } from '../match/schema';
 import { getScorerSummaries } from '../match/timeline';
 import type { Team } from '../shared/schema';
 import { formatDateWithWeekday, formatIsoDay } from './dates';
+import { limitScorers } from './limitScorers';
+
+/** What fits on the card's three lines per team, with separators. */
+const MAX_SCORERS_LENGTH = 75;
 
 export interface ResultCardTeam {
   name: string;
@@ -40,7 +44,7 @@ function createCardTeam(match: Match, team: Team): ResultCardTeam {
   return {
     name: getTeamName(match, team),
     score: getScore(match, team),
-    scorers: getScorerSummaries(match, team),
+    scorers: limitScorers(getScorerSummaries(match, team), MAX_SCORERS_LENGTH),
   };
 }
 

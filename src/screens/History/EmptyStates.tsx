@@ -1,15 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { BoardView } from '../../components/board';
-import { EMPTY_HISTORY_ILLUSTRATION } from '../../components/board/illustrations';
-import { ScoreLine } from '../../components/match/ScoreLine';
-import { Button, Card, EmptyState, spacing, Text, useWindowLayout } from '../../design-system';
-import { createProjection } from '../../domain/geometry/projection';
-import { formatClock } from '../../domain/match/clock';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, EmptyState, useWindowLayout } from '../../design-system';
 import { truncateText } from '../../domain/text/text';
+import { PitchIllustration, ScoreboardIllustration } from './Illustrations';
+import { useHistoryLayout } from './useHistoryLayout';
 
 const MAX_QUOTED_QUERY_LENGTH = 40;
-const BLANK_SCOREBOARD = { homeName: 'Home', awayName: 'Away', homeScore: 0, awayScore: 0 };
 
 interface EmptySegmentProps {
   /** Opens the tool that creates the segment's records. */
@@ -25,23 +21,13 @@ function ScrollableArea({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function EmptyTactics({ onOpen }: EmptySegmentProps): ReactElement {
-  const { isShort, isTablet } = useWindowLayout();
-  const fullWidth = isTablet ? 400 : 240;
-  const boxSize = { width: isShort ? 150 : fullWidth, height: Infinity };
+  const { hasSidebar } = useHistoryLayout();
   return (
     <ScrollableArea>
       <EmptyState
         title="No saved tactics yet"
         message="Draw a formation or a set play, save it, and it shows up here."
-        illustration={
-          <Card style={styles.illustration}>
-            <BoardView
-              projection={createProjection(boxSize, 'landscape')}
-              step={EMPTY_HISTORY_ILLUSTRATION}
-              hasFrame={false}
-            />
-          </Card>
-        }
+        illustration={!hasSidebar && <PitchIllustration />}
       >
         <Button label="Open Tactics Board" icon="edit" onPress={onOpen} />
       </EmptyState>
@@ -50,26 +36,13 @@ export function EmptyTactics({ onOpen }: EmptySegmentProps): ReactElement {
 }
 
 export function EmptyMatches({ onOpen }: EmptySegmentProps): ReactElement {
-  const { isShort } = useWindowLayout();
+  const { hasSidebar } = useHistoryLayout();
   return (
     <ScrollableArea>
       <EmptyState
         title="No matches yet"
-        message="Keep the score and the clock, and every match is saved here."
-        illustration={
-          <View aria-hidden>
-            <Card
-              background="scorePanel"
-              style={styles.illustration}
-              contentStyle={[styles.scoreboard, !isShort && styles.tallScoreboard]}
-            >
-              <ScoreLine match={BLANK_SCOREBOARD} scoreFontSize={isShort ? 44 : 64} />
-              <Text variant="number" color="highlight" align="center">
-                {formatClock(0)}
-              </Text>
-            </Card>
-          </View>
-        }
+        message="Keep the score and the clock in Match Day, and each match shows up here."
+        illustration={!hasSidebar && <ScoreboardIllustration />}
       >
         <Button label="Open Match Day" icon="timer" onPress={onOpen} />
       </EmptyState>
@@ -99,9 +72,4 @@ export function NoResults({ title, query, onClearQuery }: NoResultsProps): React
   );
 }
 
-const styles = StyleSheet.create({
-  scrollContent: { flexGrow: 1 },
-  illustration: { marginBottom: spacing.sm, transform: [{ rotate: '-3deg' }] },
-  scoreboard: { width: 250, paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
-  tallScoreboard: { paddingVertical: spacing.xl },
-});
+const styles = StyleSheet.create({ scrollContent: { flexGrow: 1 } });

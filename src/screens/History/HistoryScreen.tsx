@@ -15,6 +15,7 @@ import type { ScreenProps } from '../routes';
 import { SeasonCard } from '../Season/SeasonCard';
 import { useOpenMatchDay } from '../shared/match/useOpenMatchDay';
 import { EmptyMatches, EmptyTactics } from './EmptyStates';
+import { PitchIllustration, ScoreboardIllustration } from './Illustrations';
 import { MatchList } from './MatchList';
 import { SearchField } from './SearchField';
 import { TacticList } from './TacticList';
@@ -54,6 +55,13 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
 
   function openBoard(): void {
     navigation.navigate('Board');
+  }
+
+  function renderSidebarFooter(): ReactElement | null {
+    if (hasRecords) {
+      return isTactics ? null : <SeasonCard />;
+    }
+    return isTactics ? <PitchIllustration /> : <ScoreboardIllustration />;
   }
 
   function renderContent(): ReactElement {
@@ -101,7 +109,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
             onChange={setQuery}
           />
         )}
-        {hasRecords && hasSidebar && !isTactics && <SeasonCard />}
+        {hasSidebar && isLoaded && renderSidebarFooter()}
       </View>
       <View style={styles.list}>{renderContent()}</View>
     </Screen>

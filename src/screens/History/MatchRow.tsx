@@ -17,6 +17,16 @@ import {
 import type { Match } from '../../domain/match/schema';
 import { useDeleteMatch } from '../shared/match/useDeleteMatch';
 
+const MAX_SHORT_NAME_LENGTH = 10;
+const WORD_JOINER = '\u2060';
+
+/** A long home name can push the score to the end of a line, where it must not break at its dash. */
+function formatRowScore(match: Match): string {
+  const score = formatScore(getMatchScore(match));
+  const isHomeNameLong = match.homeName.length > MAX_SHORT_NAME_LENGTH;
+  return isHomeNameLong ? score.replace('–', `–${WORD_JOINER}`) : score;
+}
+
 interface MatchRowProps {
   match: Match;
   todayMs: number;
@@ -48,7 +58,7 @@ export function MatchRow({ match, todayMs, isWide, swipeState }: MatchRowProps):
         <Text variant="rowTitle" align="left" maxFontSizeMultiplier={1.5}>
           {match.homeName}{' '}
           <Text variant="number" maxFontSizeMultiplier={1.5}>
-            {formatScore(getMatchScore(match))}
+            {formatRowScore(match)}
           </Text>{' '}
           {match.awayName}
         </Text>

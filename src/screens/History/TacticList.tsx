@@ -14,7 +14,7 @@ import { TACTIC_ROW_PADDING, TacticRow } from './TacticRow';
 import { useHistoryLayout } from './useHistoryLayout';
 import { useTodayMs } from './useTodayMs';
 
-const MIN_TILE_WIDTH = 230;
+const MIN_TILE_WIDTH = 300;
 const TILE_GAP = spacing.lg;
 
 /** A tablet shows a grid of tiles; a phone shows one column of rows. */

@@ -1,8 +1,8 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useWindowLayout } from '../../design-system';
 
-export const SIDEBAR_WIDTH = 300;
-const MIN_SIDEBAR_WINDOW_WIDTH = 640;
+export const SIDEBAR_WIDTH = 332;
+const MIN_SIDEBAR_WINDOW_WIDTH = 660;
 
 export interface HistoryLayout {
   /** True if the segments, the search field and the season card stand beside the list. */

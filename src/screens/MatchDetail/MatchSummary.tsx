@@ -5,28 +5,25 @@ import { ScoreLine } from '../../components/match/ScoreLine';
 import { StatusBadge } from '../../components/match/StatusBadge';
 import { Card, spacing, Text, useWindowLayout } from '../../design-system';
 import { formatDateWithWeekday } from '../../domain/history/dates';
+import { limitScorers } from '../../domain/history/limitScorers';
 import { formatResultNote } from '../../domain/match/result';
 import type { Match } from '../../domain/match/schema';
 import { getScorerSummaries } from '../../domain/match/timeline';
 import { TEAMS, type Team } from '../../domain/shared/schema';
 
-const MAX_SCORER_LINE_COUNT = 5;
+/** About seven short lines per team. The timeline lists every goal. */
+const MAX_SCORERS_LENGTH = 70;
 
 function ScorerColumn({ team, scorers }: { team: Team; scorers: string[] }): ReactElement {
-  const unlistedCount = scorers.length - MAX_SCORER_LINE_COUNT;
-  const lines = scorers.slice(0, MAX_SCORER_LINE_COUNT);
-  if (unlistedCount > 0) {
-    lines.push(`and ${unlistedCount} more`);
-  }
   return (
     <View style={styles.fill}>
-      {lines.map((line, index) => (
+      {limitScorers(scorers, MAX_SCORERS_LENGTH).map((line, index) => (
         <Text
           key={index}
           variant="caption"
           color="onScorePanelSubdued"
           align={team === 'home' ? 'left' : 'right'}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {line}
         </Text>

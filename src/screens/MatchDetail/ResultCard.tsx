@@ -23,7 +23,7 @@ function CardText({
   style,
   ...textProps
 }: TextProps & { fontSize: number }): ReactElement {
-  const sizeStyle = { fontSize, lineHeight: fontSize * 1.2, letterSpacing: fontSize * 0.015 };
+  const sizeStyle = { fontSize, lineHeight: fontSize * 1.3, letterSpacing: fontSize * 0.015 };
   return <Text allowFontScaling={false} style={[sizeStyle, style]} {...textProps} />;
 }
 
@@ -121,7 +121,7 @@ export function ResultCard({
             {content.date}
           </CardText>
         </View>
-        <View style={{ padding: 24 * scale, gap: 8 * scale }}>
+        <View style={{ padding: 24 * scale, gap: 12 * scale }}>
           <TeamRow team="home" content={content.home} nameFontSize={nameFontSize} scale={scale} />
           <View style={[styles.teamRow, { gap: 16 * scale }]}>
             <View style={dividerStyle} />

@@ -21,7 +21,7 @@ async function searchMatches(page: Page, query: string) {
 }
 
 export const scenes: Scene[] = [
-  { name: 'loading', query: 'storage=history-loading', open: openMatches },
+  { name: 'loading', query: 'sample=season&storage=history-loading', open: openMatches },
   { name: 'no-tactics', open: page => openHistory(page, 'Tactics') },
   { name: 'no-matches', open: openMatches },
   { name: 'tactics', query: 'sample=season', open: openTactics },
