@@ -5,24 +5,29 @@ import { getTeamName } from '../../domain/match/match';
 import { formatScore, getMatchScore } from '../../domain/match/result';
 import type { Match } from '../../domain/match/schema';
 import type { Team } from '../../domain/shared/schema';
+import { countCharacters } from '../../domain/text/text';
+
+/** A team name of more characters is drawn smaller. */
+export const LONG_NAME_LENGTH = 12;
 
 interface ScoreLineProps {
   match: Pick<Match, 'homeName' | 'awayName' | 'homeScore' | 'awayScore'>;
   scoreFontSize: number;
 }
 
-/** The score between both team names, for a scorePanel background. Long names wrap and truncate. */
+/** The score between both team names, for a scorePanel background. Long names shrink and truncate. */
 export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElement {
   function renderName(team: Team): ReactElement {
+    const name = getTeamName(match, team);
     return (
       <Text
         variant="rowTitle"
         color="onScorePanel"
         align={team === 'home' ? 'left' : 'right'}
-        numberOfLines={2}
-        style={styles.name}
+        numberOfLines={1}
+        style={[styles.name, countCharacters(name) > LONG_NAME_LENGTH && styles.longName]}
       >
-        {getTeamName(match, team)}
+        {name}
       </Text>
     );
   }
@@ -46,4 +51,5 @@ export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElemen
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
+  longName: { fontSize: 15 },
 });

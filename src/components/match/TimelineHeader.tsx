@@ -1,14 +1,28 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SectionLabel, spacing } from '../../design-system';
+import { Chip, SectionLabel, spacing } from '../../design-system';
 
-/** The heading of a timeline. children are its actions, at the right edge. */
-export function TimelineHeader({ children }: { children: ReactNode }): ReactElement {
+export const ADD_EVENT_LABEL = 'Add a card or shoot-out';
+
+interface TimelineHeaderProps {
+  onAdd(): void;
+  /** Further actions, at the right edge. */
+  children?: ReactNode;
+}
+
+export function TimelineHeader({ onAdd, children }: TimelineHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
       <SectionLabel numberOfLines={1} style={styles.label}>
         Timeline
       </SectionLabel>
+      <Chip
+        label="Add"
+        icon="add"
+        accessibleName={ADD_EVENT_LABEL}
+        testID="timeline-add"
+        onPress={onAdd}
+      />
       {children}
     </View>
   );

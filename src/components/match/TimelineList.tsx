@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { createThemedStyles, ListGroup, radii, sizes, spacing, Text } from '../../design-system';
 import { formatScore } from '../../domain/match/result';
 import type { Match, MatchEvent } from '../../domain/match/schema';
@@ -9,10 +9,12 @@ import type { Team } from '../../domain/shared/schema';
 import { EventRow } from './EventRow';
 import { TimelineRow } from './TimelineRow';
 
-interface TimelineListProps {
+export interface TimelineListProps {
   match: Match;
   /** The side that the squad plays on, or null if it does not play in match. */
   squadTeam: Team | null;
+  /** If true, the rows scroll inside their frame, which is at most as high as its parent. */
+  isScrollable?: boolean;
   onPressEvent(event: MatchEvent): void;
   onPressShootOut(): void;
 }
@@ -21,6 +23,7 @@ interface TimelineListProps {
 export function TimelineList({
   match,
   squadTeam,
+  isScrollable = false,
   onPressEvent,
   onPressShootOut,
 }: TimelineListProps): ReactElement {
@@ -36,8 +39,8 @@ export function TimelineList({
       </View>
     );
   }
-  return (
-    <ListGroup>
+  const rows = (
+    <ListGroup style={styles.rows}>
       {shootOutScore && (
         <TimelineRow
           time="Pens"
@@ -61,9 +64,22 @@ export function TimelineList({
       ))}
     </ListGroup>
   );
+  return (
+    <ListGroup style={styles.frame}>
+      {isScrollable ? (
+        <ScrollView nestedScrollEnabled keyboardShouldPersistTaps="handled">
+          {rows}
+        </ScrollView>
+      ) : (
+        rows
+      )}
+    </ListGroup>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
+  frame: { flexShrink: 1 },
+  rows: { borderWidth: 0, borderRadius: 0 },
   empty: {
     flexGrow: 1,
     justifyContent: 'center',

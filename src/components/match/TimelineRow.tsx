@@ -12,7 +12,7 @@ import {
 } from '../../design-system';
 import type { Team } from '../../domain/shared/schema';
 
-const TIME_COLUMN_WIDTH = 52;
+const TIME_COLUMN_WIDTH = 56;
 const MAX_TIME_COLUMN_SCALE = 1.3;
 
 interface TimelineRowProps {

@@ -1,6 +1,13 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, spacing, useConfirm } from '../../design-system';
+import { View } from 'react-native';
+import {
+  Button,
+  createThemedStyles,
+  IconButton,
+  sizes,
+  spacing,
+  useConfirm,
+} from '../../design-system';
 import {
   getOfferedPeriod,
   pauseMatch,
@@ -14,10 +21,11 @@ import type { MatchDayLayout } from './useMatchDayLayout';
 const RESET_MESSAGE = 'The clock goes back to 00:00. The score and timeline stay.';
 const RESET_WITH_LINEUP_MESSAGE =
   'The clock goes back to 00:00, and minutes played and substitutions are cleared. The score and timeline stay.';
-const LARGE_BUTTON_MIN_HEIGHT = 56;
+const LARGE_BUTTON_MIN_HEIGHT = 60;
 
 /** Reset and Start or Pause. At half-time, Start becomes "Play on" and "Start 2nd half". */
 export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactElement {
+  const styles = useStyles();
   const requestConfirmation = useConfirm();
   const { match, editMatch } = useCurrentMatch();
   const isLive = match.status === 'live';
@@ -41,19 +49,18 @@ export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactEleme
   if (offeredPeriod !== null) {
     return (
       <View style={rowStyle}>
-        <Button
+        <IconButton
+          icon="reset"
           label="Reset"
+          style={styles.resetIconButton}
           testID="clock-reset"
-          variant="secondary"
-          size="small"
-          style={styles.narrowButton}
           onPress={requestReset}
         />
         <Button
           label="Play on"
           variant="secondary"
           size="small"
-          style={styles.narrowButton}
+          style={styles.playOnButton}
           onPress={() => editMatch(startMatch)}
         />
         <Button
@@ -90,10 +97,16 @@ export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactEleme
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  resetButton: { flexGrow: 1 },
-  toggleButton: { flexGrow: 5, flexBasis: 0 },
-  narrowButton: { flexGrow: 1, paddingHorizontal: spacing.xs },
-  offeredButton: { flexGrow: 3, flexShrink: 1 },
-});
+  resetButton: { minWidth: '30%' },
+  resetIconButton: {
+    flexGrow: 1,
+    borderWidth: sizes.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  playOnButton: { flexGrow: 2, paddingHorizontal: 6 },
+  toggleButton: { flex: 1 },
+  offeredButton: { flexGrow: 4, flexShrink: 1 },
+}));

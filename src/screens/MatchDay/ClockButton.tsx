@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useElapsedMs } from '../../components/match/useElapsedMs';
-import { Text, Touchable } from '../../design-system';
+import { Touchable } from '../../design-system';
 import { formatClock, type ClockState } from '../../domain/match/clock';
-import { createLargeNumberStyle } from './largeNumberStyle';
+import { LargeNumber } from './LargeNumber';
 
 const TWO_DIGIT_CLOCK_LENGTH = 'mm:ss'.length;
 
@@ -25,13 +25,7 @@ export function ClockButton({ match, fontSize, onPress }: ClockButtonProps): Rea
       testID="match-clock"
       onPress={onPress}
     >
-      <Text
-        variant="number"
-        maxFontSizeMultiplier={1}
-        style={createLargeNumberStyle(fittedFontSize)}
-      >
-        {time}
-      </Text>
+      <LargeNumber fontSize={fittedFontSize}>{time}</LargeNumber>
     </Touchable>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { TimelineHeader } from '../../components/match/TimelineHeader';
 import { spacing } from '../../design-system';
 import { TEAMS } from '../../domain/shared/schema';
 import { Scoreboard } from './Scoreboard';
@@ -8,12 +7,11 @@ import type { MatchDayLayout } from './useMatchDayLayout';
 
 /** The heading and one row. */
 const TIMELINE_MIN_HEIGHT = 100;
-const CLOCK_COLUMN_MIN_WIDTH = 236;
 
 interface MatchDayBodyProps {
   layout: MatchDayLayout;
   clockPanel: ReactNode;
-  timelineActions: ReactNode;
+  timelineHeader: ReactNode;
   timelineList: ReactNode;
 }
 
@@ -21,23 +19,16 @@ interface MatchDayBodyProps {
 export function MatchDayBody({
   layout,
   clockPanel,
-  timelineActions,
+  timelineHeader,
   timelineList,
 }: MatchDayBodyProps): ReactElement {
   const { arrangement, gap } = layout;
   const timeline = (
     <View style={[styles.timeline, arrangement === 'split' && styles.sideColumn]}>
-      <TimelineHeader>{timelineActions}</TimelineHeader>
-      {/* Absolute positioning keeps the rows from adding to the height of the outer ScrollView. */}
+      {timelineHeader}
       <View style={styles.fill}>
-        <ScrollView
-          nestedScrollEnabled
-          keyboardShouldPersistTaps="handled"
-          style={StyleSheet.absoluteFill}
-          contentContainerStyle={styles.grow}
-        >
-          {timelineList}
-        </ScrollView>
+        {/* Absolute positioning keeps the rows from adding to the height of the ScrollView. */}
+        <View style={StyleSheet.absoluteFill}>{timelineList}</View>
       </View>
     </View>
   );
@@ -58,7 +49,7 @@ export function MatchDayBody({
       {arrangement === 'scoreboard' && (
         <View style={[styles.columns, { gap: gap + spacing.xs }]}>
           <Scoreboard teams={['home']} layout={layout} style={styles.sideColumn} />
-          <View style={styles.clockColumn}>{clockPanel}</View>
+          <View style={{ width: layout.clockColumnWidth }}>{clockPanel}</View>
           <Scoreboard teams={['away']} layout={layout} style={styles.sideColumn} />
         </View>
       )}
@@ -83,5 +74,4 @@ const styles = StyleSheet.create({
   columns: { flexGrow: 1, flexDirection: 'row' },
   sideColumn: { flexGrow: 3, flexBasis: 0 },
   mainColumn: { flexGrow: 5, flexBasis: 0 },
-  clockColumn: { flexGrow: 4, flexBasis: 0, minWidth: CLOCK_COLUMN_MIN_WIDTH },
 });

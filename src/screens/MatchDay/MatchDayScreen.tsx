@@ -1,6 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { ADD_EVENT_LABEL, TimelineHeader } from '../../components/match/TimelineHeader';
+import { TimelineList } from '../../components/match/TimelineList';
 import { Button, Chip, Header, Screen, Sheet, spacing, useConfirm } from '../../design-system';
 import { finishMatch } from '../../domain/match/clock';
 import { formatMatchTitle } from '../../domain/match/result';
@@ -14,19 +16,26 @@ import { PeriodLengthSheet } from './PeriodLengthSheet';
 import { useKeepAwake } from './useKeepAwake';
 import { useMatchDayLayout } from './useMatchDayLayout';
 
+type SheetName = 'clock' | 'lengths' | 'timeline';
+
 /** The routes that show the running match. Match Day stays mounted beneath Lineup. */
 const MATCH_ROUTE_NAMES = ['MatchDay', 'Lineup'];
 
 export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactElement {
-  const layout = useMatchDayLayout();
   const requestConfirmation = useConfirm();
   const { match, isCreated, editMatch } = useCurrentMatch();
+  const layout = useMatchDayLayout(Math.max(match.homeScore, match.awayScore));
   const timeline = useTimelineEditor(match, editMatch);
-  const [openSheet, setOpenSheet] = useState<'clock' | 'lengths' | 'timeline' | null>(null);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const isMatchShown = useNavigationState(({ routes, index }) =>
     MATCH_ROUTE_NAMES.includes(routes[index]?.name ?? ''),
   );
   useKeepAwake(isMatchShown && match.status === 'live');
+
+  function showSheet(name: SheetName): void {
+    Keyboard.dismiss();
+    setOpenSheet(name);
+  }
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -61,7 +70,7 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
               label="Timeline"
               icon="history"
               testID="open-timeline"
-              onPress={() => setOpenSheet('timeline')}
+              onPress={() => showSheet('timeline')}
             />
             {lineupChip}
           </>
@@ -86,23 +95,32 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
         clockPanel={
           <ClockPanel
             layout={layout}
-            onPressClock={() => setOpenSheet('clock')}
-            onPressLengths={() => setOpenSheet('lengths')}
+            onPressClock={() => showSheet('clock')}
+            onPressLengths={() => showSheet('lengths')}
           />
         }
-        timelineActions={
-          <>
-            {timeline.addButton}
-            {lineupChip}
-          </>
-        }
-        timelineList={timeline.list}
+        timelineHeader={<TimelineHeader onAdd={timeline.openAddSheet}>{lineupChip}</TimelineHeader>}
+        timelineList={<TimelineList {...timeline.listProps} isScrollable />}
       />
       {openSheet === 'clock' && <ClockSheet onClose={closeSheet} />}
       {openSheet === 'lengths' && <PeriodLengthSheet onClose={closeSheet} />}
       {openSheet === 'timeline' && (
-        <Sheet title="Timeline" footer={timeline.addButton} onClose={closeSheet}>
-          {timeline.list}
+        <Sheet
+          title="Timeline"
+          footer={
+            <Button
+              label={ADD_EVENT_LABEL}
+              icon="add"
+              variant="secondary"
+              size="small"
+              style={styles.fill}
+              testID="timeline-add"
+              onPress={timeline.openAddSheet}
+            />
+          }
+          onClose={closeSheet}
+        >
+          <TimelineList {...timeline.listProps} />
         </Sheet>
       )}
       {timeline.sheet}
@@ -112,5 +130,6 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
 
 const styles = StyleSheet.create({
   content: { padding: 0 },
+  fill: { flex: 1 },
   headerActions: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -1,12 +1,15 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Sheet, spacing, Text, TextField } from '../../design-system';
+import { StyleSheet } from 'react-native';
+import { Button, SegmentedControl, Sheet, spacing, Text, TextField } from '../../design-system';
 import { PERIOD_LENGTH_MINUTES_RANGE } from '../../domain/match/schema';
 import { parseInteger } from '../../domain/text/fields';
 import { useSettingsStore } from '../../state/hooks';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
 
-const COMMON_HALF_LENGTHS_MINUTES = [20, 25, 30, 35, 40, 45];
+const COMMON_HALF_LENGTH_SEGMENTS = [20, 25, 30, 35, 40, 45].map(minutes => ({
+  value: minutes,
+  label: String(minutes),
+}));
 
 /** Sets the half lengths of the current match and remembers them for new matches. */
 export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElement {
@@ -54,19 +57,13 @@ export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElemen
         testID="half-length-input"
         onChangeText={setHalfInput}
       />
-      <View role="radiogroup" aria-label="Common half lengths" style={styles.presets}>
-        {COMMON_HALF_LENGTHS_MINUTES.map(minutes => (
-          <Chip
-            key={minutes}
-            role="radio"
-            label={String(minutes)}
-            accessibleName={`${minutes} minutes`}
-            isSelected={minutes === half.value}
-            style={styles.preset}
-            onPress={() => setHalfInput(String(minutes))}
-          />
-        ))}
-      </View>
+      <SegmentedControl
+        label="Common half lengths"
+        segments={COMMON_HALF_LENGTH_SEGMENTS}
+        value={half.value}
+        style={styles.presets}
+        onChange={minutes => setHalfInput(String(minutes))}
+      />
       <TextField
         label="Minutes in each half of extra time"
         value={extraTimeInput}
@@ -84,7 +81,6 @@ export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
-  preset: { flexGrow: 1 },
+  presets: { gap: spacing.xs },
   fill: { flex: 1 },
 });

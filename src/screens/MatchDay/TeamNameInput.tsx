@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
+import { LONG_NAME_LENGTH } from '../../components/match/ScoreLine';
 import {
   createThemedStyles,
   fontFamilies,
@@ -15,7 +16,6 @@ import { TEAM_NAME_MAX_LENGTH, type Team } from '../../domain/shared/schema';
 import { parseName } from '../../domain/text/fields';
 import { countCharacters } from '../../domain/text/text';
 
-const LONG_NAME_LENGTH = 12;
 const LONG_NAME_FONT_SCALE = 0.8;
 const MAX_FONT_SCALE = 1.3;
 
@@ -89,6 +89,7 @@ export function TeamNameInput({
               align="center"
               numberOfLines={2}
               adjustsFontSizeToFit
+              minimumFontScale={0.75}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
               style={[
                 styles.name,

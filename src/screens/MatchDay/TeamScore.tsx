@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { AccessibilityInfo, Animated, View } from 'react-native';
-import { createThemedStyles, Icon, radii, spacing, Text, Touchable } from '../../design-system';
+import { createThemedStyles, Icon, radii, spacing, Touchable } from '../../design-system';
 import { addGoal, removeLatestGoal } from '../../domain/match/events';
 import { getScore, getTeamName, setTeamName } from '../../domain/match/match';
 import { SCORE_RANGE } from '../../domain/match/schema';
 import type { Team } from '../../domain/shared/schema';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
-import { createLargeNumberStyle } from './largeNumberStyle';
+import { LargeNumber } from './LargeNumber';
 import { TeamNameInput } from './TeamNameInput';
 import type { MatchDayLayout } from './useMatchDayLayout';
 import { usePulseScale } from './usePulseScale';
@@ -53,19 +53,14 @@ export function TeamScore({ team, layout }: TeamScoreProps): ReactElement {
       <Touchable
         aria-label={`${name} score: ${score}`}
         accessibilityHint={canIncrement ? 'Adds a goal' : undefined}
-        style={styles.score}
+        style={[styles.score, layout.arrangement === 'stacked' && styles.bottomAlignedScore]}
         testID={`${team}-score`}
         onPress={canIncrement ? incrementScore : undefined}
       >
         <Animated.View style={{ transform: [{ scale }] }}>
-          <Text
-            variant="number"
-            color="onScorePanel"
-            maxFontSizeMultiplier={1}
-            style={createLargeNumberStyle(layout.scoreFontSize)}
-          >
+          <LargeNumber fontSize={layout.scoreFontSize} color="onScorePanel">
             {score}
-          </Text>
+          </LargeNumber>
         </Animated.View>
       </Touchable>
       <View style={[styles.buttons, { height: layout.buttonHeight }]}>
@@ -95,6 +90,8 @@ export function TeamScore({ team, layout }: TeamScoreProps): ReactElement {
 const useStyles = createThemedStyles(colors => ({
   team: { flex: 1, gap: spacing.xs },
   score: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  // Keeps both scores level when an error appears beneath one name.
+  bottomAlignedScore: { justifyContent: 'flex-end' },
   buttons: { flexDirection: 'row', gap: spacing.sm },
   button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
   decrement: { flex: 2, backgroundColor: colors.scorePanelMuted },

@@ -1,6 +1,13 @@
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sizes, spacing, useWindowLayout } from '../../design-system';
 
+/** In the scoreboard arrangement, the clock's share of the safe area's width and its maximum. */
+const CLOCK_COLUMN_WIDTH_RATIO = 0.45;
+const CLOCK_COLUMN_MAX_WIDTH = 320;
+/** The screen margin, gap, border and padding around a score in the scoreboard arrangement. */
+const TEAM_COLUMN_INSET = 56;
+const DIGIT_WIDTH_EM = 0.53;
+
 export interface MatchDayLayout {
   /**
    * stacked: scoreboard, timeline and clock from top to bottom (portrait).
@@ -15,10 +22,12 @@ export interface MatchDayLayout {
   clockFontSize: number;
   /** The height of the + and − buttons, and the least height of Start and Reset. */
   buttonHeight: number;
+  /** Defined only for the scoreboard arrangement. */
+  clockColumnWidth?: number;
 }
 
-/** Returns the arrangement and sizes that fill the safe area beneath the header. */
-export function useMatchDayLayout(): MatchDayLayout {
+/** Returns the arrangement and sizes that fill the safe area and fit highestScore. */
+export function useMatchDayLayout(highestScore: number): MatchDayLayout {
   const window = useWindowLayout();
   const insets = useSafeAreaInsets();
   const width = window.width - insets.left - insets.right;
@@ -30,18 +39,22 @@ export function useMatchDayLayout(): MatchDayLayout {
       gap: spacing.lg,
       nameFontSize: 28,
       scoreFontSize: window.isLandscape ? Math.min(width * 0.22, height * 0.32) : height * 0.24,
-      clockFontSize: Math.min(width * 0.16, height * 0.18),
-      buttonHeight: height < 640 ? 56 : 76,
+      clockFontSize: Math.min(width * 0.2, height * 0.18),
+      buttonHeight: height < 640 ? 60 : 76,
     };
   }
   if (window.isLandscape) {
+    const clockColumnWidth = Math.min(CLOCK_COLUMN_MAX_WIDTH, width * CLOCK_COLUMN_WIDTH_RATIO);
+    const scoreDigitCount = String(highestScore).length;
+    const scoreWidth = (width - clockColumnWidth) / 2 - TEAM_COLUMN_INSET;
     return {
       arrangement: 'scoreboard',
       gap: spacing.sm,
-      nameFontSize: 20,
-      scoreFontSize: Math.min(width * 0.24, height - 124),
-      clockFontSize: Math.min(width * 0.13, height * 0.32),
+      nameFontSize: Math.min(20, width * 0.029),
+      scoreFontSize: Math.min(scoreWidth / (DIGIT_WIDTH_EM * scoreDigitCount), height - 120),
+      clockFontSize: Math.min(clockColumnWidth * 0.37, height - 180),
       buttonHeight: 48,
+      clockColumnWidth,
     };
   }
   const isCompact = height < 620;
@@ -49,8 +62,8 @@ export function useMatchDayLayout(): MatchDayLayout {
     arrangement: 'stacked',
     gap: isCompact ? spacing.sm : spacing.md,
     nameFontSize: isCompact ? 18 : 20,
-    scoreFontSize: Math.min(width * 0.33, (height - 300) * 0.33),
+    scoreFontSize: Math.min(width * 0.33, (height - 270) * 0.33),
     clockFontSize: width * 0.2,
-    buttonHeight: isCompact ? sizes.touchTarget : 56,
+    buttonHeight: isCompact ? sizes.touchTarget : 60,
   };
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { CARD_LABELS, CardMark } from '../../../components/match/CardMark';
-import { ListGroup, ListRow, Sheet } from '../../../design-system';
+import { Icon, ListGroup, ListRow, Sheet } from '../../../design-system';
 import { CARD_TYPES, type CardEvent } from '../../../domain/match/schema';
 
 interface AddEventSheetProps {
@@ -22,7 +22,7 @@ export function AddEventSheet({
           <ListRow
             key={type}
             label={CARD_LABELS[type]}
-            icon="card"
+
             trailing={<CardMark type={type} />}
             onPress={() => onSelectCard(type)}
           />
@@ -30,7 +30,7 @@ export function AddEventSheet({
         <ListRow
           label="Penalty shoot-out"
           description="Kept apart from the score"
-          icon="ball"
+          trailing={<Icon name="ball" />}
           onPress={onSelectShootOut}
         />
       </ListGroup>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { TimelineHeader } from '../../../components/match/TimelineHeader';
+import { TimelineList } from '../../../components/match/TimelineList';
 import type { Match } from '../../../domain/match/schema';
 import { useTimelineEditor, type MatchChangeHandler } from './useTimelineEditor';
 
@@ -12,11 +13,11 @@ interface EditableTimelineProps {
 
 /** A controlled timeline with its heading and sheets. It saves nothing and does not scroll. */
 export function EditableTimeline({ match, onChange }: EditableTimelineProps): ReactElement {
-  const { addButton, list, sheet } = useTimelineEditor(match, onChange);
+  const { listProps, openAddSheet, sheet } = useTimelineEditor(match, onChange);
   return (
     <View>
-      <TimelineHeader>{addButton}</TimelineHeader>
-      {list}
+      <TimelineHeader onAdd={openAddSheet} />
+      <TimelineList {...listProps} />
       {sheet}
     </View>
   );

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { TimelineList } from '../../../components/match/TimelineList';
-import { Chip } from '../../../design-system';
+import { Keyboard } from 'react-native';
+import type { TimelineListProps } from '../../../components/match/TimelineList';
 import { removeEvent, saveEvent } from '../../../domain/match/events';
 import { isUnfinished } from '../../../domain/match/match';
 import { getMatchTime } from '../../../domain/match/matchTime';
@@ -18,29 +18,34 @@ export type MatchChangeHandler = (update: (match: Match) => Match) => void;
 type OpenSheet = { type: 'add' | 'shoot-out' } | { type: 'event'; event: MatchEvent };
 
 export interface TimelineEditor {
-  addButton: ReactElement;
-  list: ReactElement;
+  listProps: TimelineListProps;
+  openAddSheet(): void;
   /** Render it where a rotation does not remount it, so that its input is kept. */
   sheet: ReactElement | null;
 }
 
-/** Returns the parts of an editable timeline of match. Every edit goes through onChange. */
+/** Holds the sheet state of an editable timeline of match. Every edit goes through onChange. */
 export function useTimelineEditor(match: Match, onChange: MatchChangeHandler): TimelineEditor {
   const { clock, idGenerator } = useServices();
   const squad = useSquadStore(state => state.record);
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const squadTeam = findSquadTeam(match, squad);
 
+  function showSheet(sheet: OpenSheet): void {
+    Keyboard.dismiss();
+    setOpenSheet(sheet);
+  }
+
   function closeSheet(): void {
     setOpenSheet(null);
   }
 
   function openShootOut(): void {
-    setOpenSheet({ type: 'shoot-out' });
+    showSheet({ type: 'shoot-out' });
   }
 
   function openEvent(event: MatchEvent): void {
-    setOpenSheet({ type: 'event', event });
+    showSheet({ type: 'event', event });
   }
 
   function openNewCard(type: CardEvent['type']): void {
@@ -88,23 +93,8 @@ export function useTimelineEditor(match: Match, onChange: MatchChangeHandler): T
   }
 
   return {
-    addButton: (
-      <Chip
-        label="Add"
-        icon="card"
-        accessibleName="Add a card or shoot-out"
-        testID="timeline-add"
-        onPress={() => setOpenSheet({ type: 'add' })}
-      />
-    ),
-    list: (
-      <TimelineList
-        match={match}
-        squadTeam={squadTeam}
-        onPressEvent={openEvent}
-        onPressShootOut={openShootOut}
-      />
-    ),
+    listProps: { match, squadTeam, onPressEvent: openEvent, onPressShootOut: openShootOut },
+    openAddSheet: () => showSheet({ type: 'add' }),
     sheet: openSheet && renderSheet(openSheet),
   };
 }
