@@ -273,6 +273,14 @@ describe('share', () => {
     ]);
   });
 
+  it('hands the tactic to the share sheet as a file', async () => {
+    const { shareSheet } = await launchTacticDetail();
+
+    await pressControl('Share as file');
+
+    expect(shareSheet.shareFiles.mock.calls).toMatchObject([[{ mimeType: 'application/json' }]]);
+  });
+
   it('shows an error if the share sheet fails', async () => {
     const { shareSheet } = await launchTacticDetail();
     shareSheet.shareFiles.mockRejectedValue(new Error('shareFiles failed'));

@@ -4,6 +4,7 @@ import type { Tactic } from '../../domain/tactic/schema';
 import { duplicateTactic, renameTactic } from '../../domain/tactic/tactic';
 import { useServices } from '../../services/ServicesContext';
 import { useTacticStore } from '../../state/hooks';
+import { useShareTacticFile } from '../shared/backup/useShareTacticFile';
 import { TacticNameSheet } from '../shared/tactic/TacticNameSheet';
 
 interface TacticActionsProps {
@@ -23,6 +24,7 @@ export function TacticActions({
 }: TacticActionsProps): ReactElement {
   const { clock, idGenerator } = useServices();
   const saveTactics = useTacticStore(state => state.saveTactics);
+  const { shareTacticFile, isSharing } = useShareTacticFile();
   const [isRenaming, setIsRenaming] = useState(false);
 
   async function saveName(name: string): Promise<void> {
@@ -56,6 +58,15 @@ export function TacticActions({
         <ListRow label="Rename" icon="rename" onPress={() => setIsRenaming(true)} />
         <ListRow label="Duplicate" icon="duplicate" onPress={saveCopy} />
         <ListRow label="Delete" icon="delete" isDestructive onPress={onDelete} />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          label="Share as file"
+          description="Another coach can import it in Settings"
+          icon="file"
+          isBusy={isSharing}
+          onPress={() => shareTacticFile(tactic)}
+        />
       </ListGroup>
       {isRenaming && (
         <TacticNameSheet

@@ -50,7 +50,8 @@ function ShareButton({ isBusy, onPress }: { isBusy: boolean; onPress(): void }):
   const { colors } = useTheme();
   return isBusy ? (
     <ActivityIndicator
-      aria-label="Preparing picture"
+      accessible
+      accessibilityLabel="Preparing picture"
       color={colors.primary}
       style={styles.spinner}
     />
