@@ -227,7 +227,7 @@ describe('export', () => {
 
     await pressImageAction('Export to Photos');
 
-    expect(screen.getByTestId('toast')).toHaveTextContent(/^Could not export to Photos/);
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^Couldn’t export to Photos/);
   });
 
   it('exports once for a double tap', async () => {
@@ -287,7 +287,7 @@ describe('share', () => {
 
     await pressImageAction('Share');
 
-    expect(screen.getByText('Could not share the picture. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t share the picture. Try again.')).toBeOnTheScreen();
   });
 });
 

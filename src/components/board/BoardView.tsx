@@ -19,7 +19,7 @@ export interface BoardViewHandle extends ActiveStrokeHandle {
   resetPiece(pieceId: string): void;
 }
 
-export interface BoardViewProps {
+interface BoardViewProps {
   /** Sets the size, orientation and pitch view. See createProjection. */
   projection: Projection;
   /** A Board or Tactic is also a Step: its first. */

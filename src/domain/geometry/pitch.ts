@@ -8,7 +8,7 @@ export const SURROUND_METRES = 3.2;
 
 export const TOKEN_RADIUS_METRES = 2.7;
 export const BALL_RADIUS_METRES = 1.5;
-export const CONE_RADIUS_METRES = 1.5;
+const CONE_RADIUS_METRES = 1.5;
 /** A mini goal is parallel to the goal lines. */
 export const MINI_GOAL_WIDTH_METRES = 7;
 export const MINI_GOAL_DEPTH_METRES = 3;

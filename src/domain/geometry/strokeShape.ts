@@ -38,7 +38,7 @@ const MAX_HEAD_TO_ARROW_RATIO = 0.7;
 const SAMPLES_PER_WAVE = 12;
 const TIP_CLEARANCE_METRES = TOKEN_RADIUS_METRES + 0.2;
 
-export function getLineWidthMetres(width: Stroke['width']): number {
+function getLineWidthMetres(width: Stroke['width']): number {
   return width * METRES_PER_WIDTH_UNIT;
 }
 

@@ -62,7 +62,6 @@ export function TacticActions({
       <ListGroup>
         <ListRow
           label="Share as file"
-          description="Another coach can import it in Settings"
           icon="file"
           isBusy={isSharing}
           onPress={() => shareTacticFile(tactic)}

@@ -60,6 +60,6 @@ export const scenes: Scene[] = [
   {
     name: 'export-failed',
     query: `${SEASON}&photos=error`,
-    open: page => exportCorner(page, /^Could not export/),
+    open: page => exportCorner(page, /^Couldn’t export/),
   },
 ];

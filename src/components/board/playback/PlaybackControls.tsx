@@ -19,7 +19,7 @@ interface PlaybackProps {
   playback: Playback;
 }
 
-export function PlayButton({ playback }: PlaybackProps): ReactElement {
+function PlayButton({ playback }: PlaybackProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
@@ -35,7 +35,7 @@ export function PlayButton({ playback }: PlaybackProps): ReactElement {
 }
 
 /** One button per step, in a row that scrolls to keep the selected step in view. */
-export function StepSelector({ playback }: PlaybackProps): ReactElement {
+function StepSelector({ playback }: PlaybackProps): ReactElement {
   const styles = useStyles();
   const { stepIndex, stepCount, selectStep } = playback;
   const scrollViewRef = useRef<ScrollView>(null);
@@ -79,7 +79,7 @@ export function StepSelector({ playback }: PlaybackProps): ReactElement {
 }
 
 /** The speed and loop buttons. */
-export function PlaybackOptions({ playback }: PlaybackProps): ReactElement {
+function PlaybackOptions({ playback }: PlaybackProps): ReactElement {
   const styles = useStyles();
   const { speed, isLooping } = playback;
   return (

@@ -4,7 +4,7 @@ import { getThumbnailFileName } from '../../../domain/tactic/tactic';
 import type { FileStorage } from '../../../services/types';
 import type { TacticState } from '../../../state/tacticStore';
 
-export interface ThumbnailQueueOptions {
+interface ThumbnailQueueOptions {
   tacticStore: StoreApi<TacticState>;
   fileStorage: FileStorage;
   /** Writes the thumbnail of tactic to FileStorage under fileName. */

@@ -10,8 +10,8 @@ import { ExportImage } from './ExportImage';
 type ImageAction = 'export' | 'share';
 
 const FAILURE_MESSAGES: Record<ImageAction, string> = {
-  export: 'Could not export to Photos. Check your free storage and try again.',
-  share: 'Could not share the picture. Try again.',
+  export: 'Couldn’t export to Photos. Check your free storage and try again.',
+  share: 'Couldn’t share the picture. Try again.',
 };
 
 export interface TacticImages {
