@@ -68,10 +68,9 @@ export function ListRow({
   return (
     <Touchable
       role={isChecked === undefined ? 'button' : 'checkbox'}
-      aria-label={label}
+      aria-label={description === undefined ? label : `${label}, ${description}`}
       aria-checked={isChecked}
       aria-busy={isBusy}
-      accessibilityHint={description}
       isDisabled={isDisabled}
       style={styles.row}
       pressedStyle={styles.pressedRow}

@@ -30,7 +30,7 @@ export function MenuTile({
   const color = isHighlighted ? 'onHighlight' : 'text';
   return (
     <PressableCard
-      label={title}
+      label={`${title}, ${caption}`}
       background={isHighlighted ? 'highlight' : 'surface'}
       style={styles.tile}
       contentStyle={[
