@@ -64,8 +64,8 @@ describe('Back up', () => {
 
     await pressControl('Back up');
 
-    expect(screen.getByLabelText('Tactics: 100')).toBeTruthy();
-    expect(screen.getByLabelText('Players: 4')).toBeTruthy();
+    expect(screen.getByLabelText('100 tactics')).toBeTruthy();
+    expect(screen.getByLabelText('4 players')).toBeTruthy();
   });
 
   it('hands the file to the save dialog', async () => {

@@ -5,6 +5,7 @@ export interface SquadMerge {
   squad: Squad;
   addedCount: number;
   updatedCount: number;
+  isTeamNameChanged: boolean;
   /** Players of the backup that exceed MAX_PLAYER_COUNT. */
   omittedPlayers: Player[];
   /** Players of the backup who are merged without their number, because another player has it. */
@@ -42,14 +43,12 @@ export function mergeSquad(deviceSquad: Squad, backupSquad: Squad): SquadMerge {
     const devicePlayer = devicePlayersById.get(id);
     return devicePlayer && (devicePlayer.name !== name || devicePlayer.number !== number);
   });
+  const teamName = newerSquad.teamName || olderSquad.teamName;
   return {
-    squad: {
-      teamName: newerSquad.teamName || olderSquad.teamName,
-      players,
-      updatedAt: newerSquad.updatedAt,
-    },
+    squad: { teamName, players, updatedAt: newerSquad.updatedAt },
     addedCount: players.length - deviceSquad.players.length,
     updatedCount: updatedPlayers.length,
+    isTeamNameChanged: teamName !== deviceSquad.teamName,
     omittedPlayers,
     unnumberedPlayers,
   };

@@ -78,8 +78,7 @@ function planSquad(
     return { squad: null, players: null };
   }
   const { squad, ...players } = mergeSquad(deviceSquad, backupSquad);
-  const isChanged =
-    players.addedCount + players.updatedCount > 0 || squad.teamName !== deviceSquad.teamName;
+  const isChanged = players.addedCount + players.updatedCount > 0 || players.isTeamNameChanged;
   return { squad: isChanged ? squad : null, players };
 }
 

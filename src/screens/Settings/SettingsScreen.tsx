@@ -17,6 +17,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
     <Screen
       header={<Header title="Settings" onBack={navigation.goBack} />}
       isScrollable
+      contentStyle={styles.sections}
       maxWidth={hasTwoColumns ? sizes.wideContentWidth : sizes.contentWidth}
     >
       <View style={[styles.sections, hasTwoColumns && styles.row]}>
@@ -26,9 +27,9 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         </View>
         <View style={columnStyle}>
           <BackupSection />
-          <AboutSection />
         </View>
       </View>
+      <AboutSection hasTwoColumns={hasTwoColumns} />
     </Screen>
   );
 }

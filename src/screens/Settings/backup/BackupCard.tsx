@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, spacing, Text } from '../../../design-system';
+import { formatCount } from '../../../domain/text/text';
 import type { Backup } from '../../../state/backupActions';
 
 interface BackupCardProps {
@@ -13,16 +14,16 @@ interface BackupCardProps {
 /** A backup file and the number of records in it. */
 export function BackupCard({ fileName, detail, backup }: BackupCardProps): ReactElement {
   const totals = [
-    { label: 'Tactics', count: backup.tactics.length },
-    { label: 'Matches', count: backup.matches.length },
-    { label: 'Players', count: backup.squad?.players.length ?? 0 },
+    { singular: 'tactic', plural: 'tactics', count: backup.tactics.length },
+    { singular: 'match', plural: 'matches', count: backup.matches.length },
+    { singular: 'player', plural: 'players', count: backup.squad?.players.length ?? 0 },
   ];
   return (
     <Card background="scorePanel" style={styles.card} contentStyle={styles.content}>
       <View style={styles.fileRow}>
         <Icon name="file" color="onScorePanel" />
         <View style={styles.fill}>
-          <Text variant="control" color="onScorePanel" numberOfLines={2}>
+          <Text variant="control" color="onScorePanel" numberOfLines={1} ellipsizeMode="middle">
             {fileName}
           </Text>
           <Text variant="caption" color="onScorePanelSubdued">
@@ -31,19 +32,19 @@ export function BackupCard({ fileName, detail, backup }: BackupCardProps): React
         </View>
       </View>
       <View style={styles.totals}>
-        {totals.map(({ label, count }) => (
+        {totals.map(({ singular, plural, count }) => (
           <View
-            key={label}
+            key={plural}
             accessible
             role="group"
-            aria-label={`${label}: ${count}`}
+            aria-label={formatCount(count, singular, plural)}
             style={styles.fill}
           >
             <Text variant="number" color="highlight" align="center" style={styles.count}>
               {count}
             </Text>
             <Text variant="label" color="onScorePanelSubdued" align="center" numberOfLines={1}>
-              {label}
+              {count === 1 ? singular : plural}
             </Text>
           </View>
         ))}

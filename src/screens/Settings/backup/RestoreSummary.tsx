@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListGroup, ListRow, Notice, spacing, Text } from '../../../design-system';
+import { Icon, ListGroup, Notice, spacing, Text } from '../../../design-system';
 import { formatDate } from '../../../domain/history/dates';
 import type { Tactic } from '../../../domain/tactic/schema';
 import { hasChanges } from '../../../state/backupActions';
@@ -39,8 +39,14 @@ function ChangeList({ review }: SummaryProps): ReactElement | null {
   }
   return (
     <ListGroup>
-      {changes.map(change => (
-        <ListRow key={change.label} {...change} />
+      {changes.map(({ icon, label, description }) => (
+        <View key={label} accessible style={styles.change}>
+          <Icon name={icon} size={20} />
+          <Text variant="bodyStrong">{label}</Text>
+          <Text variant="caption" color="textSubdued" align="right" style={styles.description}>
+            {description}
+          </Text>
+        </View>
       ))}
     </ListGroup>
   );
@@ -102,4 +108,15 @@ export function RestoreResult({ review, title }: SummaryProps & { title: string 
   );
 }
 
-const styles = StyleSheet.create({ summary: { gap: spacing.md } });
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md },
+  change: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  description: { flexGrow: 1, flexShrink: 1 },
+});

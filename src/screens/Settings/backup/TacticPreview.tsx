@@ -1,35 +1,38 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardView } from '../../../components/board';
-import { spacing, Text, useWindowLayout } from '../../../design-system';
+import { sizes, spacing, Text, useWindowLayout } from '../../../design-system';
 import { getSteps } from '../../../domain/board/steps';
 import { createProjection } from '../../../domain/geometry/projection';
 import { formatDate } from '../../../domain/history/dates';
 import type { Tactic } from '../../../domain/tactic/schema';
 import { formatCount } from '../../../domain/text/text';
 
-const MAX_BOARD_WIDTH = 420;
+/** The width of a Sheet's content on a tablet. */
+const MAX_CONTENT_WIDTH = 584;
 /** The share of the window's height that leaves room for the rest of the sheet. */
 const BOARD_HEIGHT_FRACTION = 0.36;
 
 export function TacticPreview({ tactic }: { tactic: Tactic }): ReactElement {
   const { width, height, isLandscape } = useWindowLayout();
+  const contentWidth = Math.min(width - 2 * (spacing.lg + sizes.border), MAX_CONTENT_WIDTH);
   const boxSize = {
-    width: Math.min(width - 2 * (spacing.lg + spacing.xs), MAX_BOARD_WIDTH),
+    width: isLandscape ? contentWidth / 2 : contentWidth,
     height: height * BOARD_HEIGHT_FRACTION,
   };
-  const stepCount = formatCount(getSteps(tactic).length, 'step');
+  const orientation = tactic.pitchView === 'full' ? 'landscape' : 'portrait';
+  const stepSummary = formatCount(getSteps(tactic).length, 'step');
   return (
     <View style={[styles.preview, isLandscape && styles.row]}>
       <BoardView
-        projection={createProjection(boxSize, 'landscape', tactic.pitchView)}
+        projection={createProjection(boxSize, orientation, tactic.pitchView)}
         step={tactic}
         hasBuildOutLines={tactic.hasBuildOutLines}
       />
       <View style={isLandscape ? styles.sideTexts : styles.texts}>
         <Text variant="rowTitle">{tactic.name}</Text>
         <Text variant="caption" color="textSubdued">
-          {`${formatDate(tactic.updatedAt)} · ${stepCount}`}
+          {`${formatDate(tactic.updatedAt)} · ${stepSummary}`}
         </Text>
       </View>
     </View>

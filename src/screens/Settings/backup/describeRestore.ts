@@ -29,9 +29,6 @@ function describeSquad({ squad }: Backup, plan: RestorePlan): string {
     return '';
   }
   const { addedCount, updatedCount, omittedPlayers } = plan.players;
-  if (plan.squad && addedCount + updatedCount === 0) {
-    return `Team name: ${plan.squad.teamName}`;
-  }
   return describeCounts(addedCount, updatedCount, squad.players.length - omittedPlayers.length);
 }
 
@@ -44,7 +41,8 @@ function describeSettings(backup: Backup, plan: RestorePlan): string {
 
 /** Returns what plan does with each kind of record that backup holds. */
 export function describeChanges(backup: Backup, plan: RestorePlan): ChangeDescription[] {
-  const { tactics, matches } = plan;
+  const { tactics, matches, squad, players } = plan;
+  const newTeamName = squad && players?.isTeamNameChanged ? squad.teamName : '';
   const changes: ChangeDescription[] = [
     {
       icon: 'formation',
@@ -57,6 +55,7 @@ export function describeChanges(backup: Backup, plan: RestorePlan): ChangeDescri
       description: describeCounts(matches.addedCount, matches.updatedCount, backup.matches.length),
     },
     { icon: 'squad', label: 'Squad', description: describeSquad(backup, plan) },
+    { icon: 'rename', label: 'Team name', description: newTeamName },
     { icon: 'settings', label: 'Settings', description: describeSettings(backup, plan) },
     { icon: 'edit', label: 'Unsaved board', description: plan.draft ? 'From the backup' : '' },
   ];

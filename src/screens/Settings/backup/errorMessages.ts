@@ -34,7 +34,8 @@ export const ERROR_MESSAGES: Record<FileErrorCode, ErrorMessage> = {
   },
   'malformed-file': {
     title: 'This file is cut short or damaged',
-    message: 'Part of it is missing. Download or send it again, or pick another copy.',
+    message:
+      'Part of it is missing or was edited. Download or send it again, or pick another copy.',
   },
   'newer-format': {
     title: 'Made by a newer version',
@@ -49,7 +50,7 @@ export const ERROR_MESSAGES: Record<FileErrorCode, ErrorMessage> = {
     message: 'A backup holds up to 100 MB. Share and then delete some tactics, and try again.',
   },
   'write-failed': {
-    title: 'Couldn’t save everything',
+    title: 'Couldn’t finish',
     message: 'Nothing on this device was lost. Free some space, then try again.',
   },
 };
