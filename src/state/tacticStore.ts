@@ -22,12 +22,12 @@ export function createTacticStore({
   return createStore<TacticState>((set, get) => ({
     tacticsById: new Map(),
 
-    saveTactics(tactics) {
-      tactics.forEach(tactic =>
+    async saveTactics(tactics) {
+      const writes = tactics.map(tactic =>
         writeQueue.write(getRecordKey(TACTIC_RECORDS, tactic.id), encodeRecord(tactic)),
       );
       set({ tacticsById: putRecords(get().tacticsById, tactics) });
-      return writeQueue.flush();
+      return (await Promise.all(writes)).every(Boolean);
     },
 
     async deleteTactic(tacticId) {

@@ -22,14 +22,11 @@ async function launchWithFailingRead() {
 }
 
 describe('Home', () => {
-  it.each([/^Tactics Board, /, /^Match Day, /, /^History, /])(
-    'has a button named %s',
-    async name => {
-      await launchApp();
+  it.each(['Tactics Board', 'Match Day', 'History'])('has a %s button', async name => {
+    await launchApp();
 
-      expect(screen.getByRole('button', { name })).toBeOnTheScreen();
-    },
-  );
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
 
   it('counts the saved tactics and matches', async () => {
     const matches = ['a', 'b'].map(id => createMatchFixture({ id, status: 'finished' }));

@@ -39,8 +39,8 @@ export function Card(props: CardProps): ReactElement {
 }
 
 interface PressableCardProps extends CardProps {
-  /** The accessible name. */
-  label: string;
+  /** The accessible name. Without it, screen readers read the card's text. */
+  label?: string;
   onPress(): void;
 }
 

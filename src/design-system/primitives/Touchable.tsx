@@ -9,8 +9,8 @@ import {
 import { sizes } from '../tokens/metrics';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'disabled'> {
-  /** The accessible name. */
-  'aria-label': string;
+  /** The accessible name. Pass undefined only if the control's own text is its name. */
+  'aria-label': string | undefined;
   isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Replaces the default pressed feedback, which is reduced opacity. */

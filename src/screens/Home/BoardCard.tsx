@@ -11,24 +11,16 @@ import {
 } from '../../design-system';
 import { BoardPicture } from './BoardPicture';
 
-const TITLE = 'Tactics Board';
-const CAPTION = 'Draw formations and set plays';
-
 export function BoardCard({ onPress }: { onPress(): void }): ReactElement {
   const styles = useStyles();
   return (
-    <PressableCard
-      label={`${TITLE}, ${CAPTION}`}
-      style={styles.card}
-      testID="open-board"
-      onPress={onPress}
-    >
+    <PressableCard style={styles.card} testID="open-board" onPress={onPress}>
       <BoardPicture />
       <View style={styles.caption}>
         <View style={styles.texts}>
-          <Text variant="title">{TITLE}</Text>
+          <Text variant="title">Tactics Board</Text>
           <Text variant="caption" color="textSubdued">
-            {CAPTION}
+            Draw formations and set plays
           </Text>
         </View>
         <View style={styles.iconBox}>

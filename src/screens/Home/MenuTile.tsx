@@ -30,7 +30,6 @@ export function MenuTile({
   const color = isHighlighted ? 'onHighlight' : 'text';
   return (
     <PressableCard
-      label={`${title}, ${caption}`}
       background={isHighlighted ? 'highlight' : 'surface'}
       style={styles.tile}
       contentStyle={[

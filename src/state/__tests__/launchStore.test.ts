@@ -105,3 +105,9 @@ it('writes nothing if a read fails', async () => {
 
   expect(Object.fromEntries(store.entries)).toEqual({ settings: 'unreadable' });
 });
+
+it('reports a save over a tactic of a newer format as not stored', async () => {
+  const { tacticStore } = await loadStores({}, { 'tactic:tactic-1': '{"formatVersion":2}' });
+
+  expect(await tacticStore.getState().saveTactics([createTacticFixture()])).toBe(false);
+});
