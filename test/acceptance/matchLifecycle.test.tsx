@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { isUnfinished } from '../../src/domain/match/match';
 import { createMatchFixture } from '../fixtures/records';
 import {
   advanceTime,
@@ -8,6 +9,7 @@ import {
   relaunchApp,
   suspendApp,
 } from '../helpers/launchApp';
+import { createFinishedMatch, launchMatchDetail } from '../helpers/history';
 import { openNewMatch, readStoredMatch, resumeMatch } from '../helpers/matchDay';
 
 describe('Finish', () => {
@@ -93,6 +95,27 @@ describe('Match Day from Home with an unfinished match', () => {
     await pressControl('Finish it and start a new one');
 
     expect(screen.getByLabelText('1st')).toBeChecked();
+  });
+});
+
+describe('Reopen with another unfinished match', () => {
+  async function chooseOption(name: string) {
+    const currentMatch = createMatchFixture({ id: 'current', homeName: 'Rovers' });
+    const { store } = await launchMatchDetail(createFinishedMatch({ id: 'earlier' }), currentMatch);
+    await pressControl('Reopen match');
+    await pressControl(name);
+    return store
+      .readRecords('match:')
+      .filter(isUnfinished)
+      .map(match => match.id);
+  }
+
+  it.each([
+    ['Finish it and reopen this one', 'earlier'],
+    ['Resume it', 'current'],
+    ['Cancel', 'current'],
+  ])('on "%s" leaves only the %s match unfinished', async (name, expectedId) => {
+    expect(await chooseOption(name)).toEqual([expectedId]);
   });
 });
 

@@ -27,7 +27,10 @@ describe('goals', () => {
 
     await pressTestId('away-score-increment');
 
-    expect(listEventRows()).toEqual(['18′, Goal for Tigers, 1–1', '12′, Goal for Lions, 1–0']);
+    expect(listEventRows()).toEqual([
+      '18′, Tigers, 1–1, goal for Tigers',
+      '12′, Lions, 1–0, goal for Lions',
+    ]);
   });
 
   it('removes the row on −', async () => {
@@ -45,8 +48,8 @@ describe('goals', () => {
     await pressTestId('away-score-increment');
 
     expect(listEventRows()).toEqual([
-      '1′, Goal for Tigers, 1–1',
-      '1′, Goal for Lions, Add scorer, 1–0',
+      '1′, Tigers, 1–1, goal for Tigers',
+      '1′, Add scorer, 1–0, goal for Lions',
     ]);
   });
 });
@@ -59,7 +62,7 @@ describe('event sheet', () => {
     await enterText('Assist', 'Zoë');
     await pressControl('Save');
 
-    expect(listEventRows()).toEqual(['12′, Goal for Lions, Kai, Assist: Zoë, 1–0']);
+    expect(listEventRows()).toEqual(['12′, Kai, 1–0, Assist: Zoë, goal for Lions']);
   });
 
   it('links a scorer who is chosen from the squad', async () => {
@@ -105,7 +108,7 @@ describe('event sheet', () => {
     await enterText('Minute', '45+2');
     await pressControl('Save');
 
-    expect(listEventRows()).toEqual(['45+2′, Goal for Lions, 1–0']);
+    expect(listEventRows()).toEqual(['45+2′, Lions, 1–0, goal for Lions']);
   });
 
   it('disables Save for an invalid minute', async () => {
@@ -153,7 +156,7 @@ describe('cards', () => {
     await pressControl('Tigers');
     await pressControl('Save');
 
-    expect(listEventRows()).toEqual(['30′, Red card for Tigers']);
+    expect(listEventRows()).toEqual(['30′, Tigers, Red card']);
   });
 
   it('adds nothing if the sheet is closed', async () => {
@@ -182,7 +185,7 @@ describe('shoot-out', () => {
 
     await pressControl('Done');
 
-    expect(screen.getByLabelText('Shoot-out, 0–1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Pens, Shoot-out, 0–1')).toBeOnTheScreen();
     expect(screen.getByTestId('away-score')).toHaveTextContent('0');
   });
 
@@ -201,5 +204,5 @@ it('opens the timeline in a sheet on a phone in landscape', async () => {
 
   await pressControl('Timeline');
 
-  expect(listEventRows()).toEqual(['12′, Goal for Lions, 1–0']);
+  expect(listEventRows()).toEqual(['12′, Lions, 1–0, goal for Lions']);
 });

@@ -63,7 +63,7 @@ it('names a squad player as the scorer in three taps', async () => {
   await tapControl(page, /Priya/);
   await tapControl(page, 'Save');
 
-  expect(await getControl(page, /Goal for Lions, Priya/).count()).toBe(1);
+  expect(await getControl(page, /Priya, 2–1, goal for Lions/).count()).toBe(1);
 });
 
 it('does not add a goal on a tap at the lower edge of a team name', async () => {

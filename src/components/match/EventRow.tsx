@@ -23,20 +23,15 @@ interface EventRowProps {
   onPress(): void;
 }
 
-function formatEventType(event: MatchEvent): string {
-  return isGoal(event) ? GOAL_KIND_LABELS[event.goalKind] : CARD_LABELS[event.type];
-}
-
-function formatAssist(event: MatchEvent): string | null {
-  return isGoal(event) && event.assist ? `Assist: ${event.assist.name}` : null;
-}
-
 /** A card has no running score to show its team, so its description names the team. */
 function formatDescription(event: MatchEvent, teamName: string): string | null {
-  if (isGoal(event)) {
-    return event.goalKind === 'regular' ? formatAssist(event) : formatEventType(event);
+  if (!isGoal(event)) {
+    return event.player ? `${CARD_LABELS[event.type]} · ${teamName}` : CARD_LABELS[event.type];
   }
-  return event.player ? `${formatEventType(event)} · ${teamName}` : formatEventType(event);
+  if (event.goalKind !== 'regular') {
+    return GOAL_KIND_LABELS[event.goalKind];
+  }
+  return event.assist && `Assist: ${event.assist.name}`;
 }
 
 /** The score after a goal, with the number that did not change subdued. */
@@ -61,20 +56,18 @@ export function EventRow({ match, entry, isSquadEvent, onPress }: EventRowProps)
   const isScorerRequested =
     isSquadEvent && isGoal(event) && event.goalKind !== 'own-goal' && event.player === null;
   const title = event.player?.name ?? (isScorerRequested ? 'Add scorer' : teamName);
-  const accessibleNameParts = [
-    time,
-    `${formatEventType(event)} for ${teamName}`,
-    title !== teamName && title,
-    formatAssist(event),
-    isGoal(event) && formatScore(score),
-  ];
+  const description = formatDescription(event, teamName);
+  // The name begins with the visible text, so that voice control can select the row by it.
+  const accessibleNameParts = isGoal(event)
+    ? [time, title, formatScore(score), description, `goal for ${teamName}`]
+    : [time, title, description];
   return (
     <TimelineRow
       time={time ?? '–'}
       team={event.team}
       title={title}
       isTitleAction={isScorerRequested}
-      description={formatDescription(event, teamName)}
+      description={description}
       trailing={isGoal(event) ? <RunningScore {...entry} /> : <CardMark type={event.type} />}
       accessibleName={accessibleNameParts.filter(Boolean).join(', ')}
       testID="match-event-row"

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { spacing, Text } from '../../design-system';
+import { fontFamilies, spacing, Text } from '../../design-system';
 import { getTeamName } from '../../domain/match/match';
 import { formatScore, getMatchScore } from '../../domain/match/result';
 import type { Match } from '../../domain/match/schema';
 import type { Team } from '../../domain/shared/schema';
 import { countCharacters } from '../../domain/text/text';
 
-/** A team name of more characters is drawn smaller. */
+/** A team name of more characters is drawn in the condensed font. */
 export const LONG_NAME_LENGTH = 12;
 
 interface ScoreLineProps {
@@ -15,7 +15,7 @@ interface ScoreLineProps {
   scoreFontSize: number;
 }
 
-/** The score between both team names, for a scorePanel background. Long names shrink and truncate. */
+/** The score between both team names, for a scorePanel background. Long names are condensed and truncated. */
 export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElement {
   function renderName(team: Team): ReactElement {
     const name = getTeamName(match, team);
@@ -51,5 +51,5 @@ export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElemen
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  longName: { fontSize: 15 },
+  longName: { fontFamily: fontFamilies.condensed },
 });

@@ -48,7 +48,7 @@ export function TimelineList({
           title="Shoot-out"
           description={null}
           trailing={<Text variant="number">{formatScore(shootOutScore)}</Text>}
-          accessibleName={`Shoot-out, ${formatScore(shootOutScore)}`}
+          accessibleName={`Pens, Shoot-out, ${formatScore(shootOutScore)}`}
           testID="shoot-out-row"
           onPress={onPressShootOut}
         />

@@ -57,16 +57,23 @@ export function TimelineRow({
       </Text>
       <View style={[styles.teamBar, team && { backgroundColor: teamAccentColors[team] }]} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={isTitleAction ? 'primary' : 'text'} numberOfLines={1}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text
+            variant="bodyStrong"
+            color={isTitleAction ? 'primary' : 'text'}
+            numberOfLines={1}
+            style={styles.title}
+          >
+            {title}
+          </Text>
+          {trailing}
+        </View>
         {description !== null && (
           <Text variant="caption" color="textSubdued" numberOfLines={1}>
             {description}
           </Text>
         )}
       </View>
-      {trailing}
       <Icon name="forward" size={16} color="textSubdued" />
     </Touchable>
   );
@@ -85,5 +92,7 @@ const useStyles = createThemedStyles(colors => ({
   pressedRow: { backgroundColor: colors.surfaceMuted },
   time: { fontSize: 20 },
   teamBar: { width: 4, height: 22, borderRadius: radii.pill, backgroundColor: colors.divider },
+  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  title: { flex: 1 },
   texts: { flex: 1, paddingLeft: spacing.xs },
 }));

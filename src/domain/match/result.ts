@@ -35,14 +35,6 @@ export function getHalfTimeScore(match: Match): Score | null {
   return { home: countFirstHalfGoals('home'), away: countFirstHalfGoals('away') };
 }
 
-/** Returns the team with the higher score, or null if score is level. */
-export function getLeadingTeam({ home, away }: Score): Team | null {
-  if (home === away) {
-    return null;
-  }
-  return home > away ? 'home' : 'away';
-}
-
 /** Returns for example "4–2 on penalties", or null without a shoot-out. */
 export function formatShootOutResult(match: Match): string | null {
   const score = getShootOutScore(match);

@@ -56,11 +56,11 @@ function formatScorerSummary(goals: Goal[], lengths: PeriodLengths): string {
   const name = goals[0]?.player?.name ?? '';
   const times = goals.map(goal => formatGoalTime(goal, lengths)).filter(time => time !== '');
   const goalCount = name !== '' && goals.length > Math.max(1, times.length) && `×${goals.length}`;
-  return [name, goalCount, times.join(', ')].filter(Boolean).join(' ');
+  return [name, goalCount, times.join(' ')].filter(Boolean).join(' ');
 }
 
 /**
- * Returns one line per scorer of team, ordered by first goal: "Ruby 12′, 60′ (pen)". Goals without
+ * Returns one line per scorer of team, ordered by first goal: "Ruby 12′ 60′ (pen)". Goals without
  * a scorer share one line of minutes, and a scorer with untimed goals gets a count: "Ava ×2".
  */
 export function getScorerSummaries(match: Match, team: Team): string[] {

@@ -5,7 +5,7 @@ import { ADD_EVENT_LABEL, TimelineHeader } from '../../components/match/Timeline
 import { TimelineList } from '../../components/match/TimelineList';
 import { Button, Chip, Header, Screen, Sheet, spacing, useConfirm } from '../../design-system';
 import { finishMatch } from '../../domain/match/clock';
-import { formatMatchTitle } from '../../domain/match/result';
+import { formatResult } from '../../domain/match/result';
 import type { ScreenProps } from '../routes';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
 import { useTimelineEditor } from '../shared/match/useTimelineEditor';
@@ -42,9 +42,10 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
   }
 
   async function requestFinish(): Promise<void> {
+    const result = formatResult({ ...match, status: 'finished' });
     const isConfirmed = await requestConfirmation({
       title: 'Finish the match?',
-      message: `${formatMatchTitle(match)}. You can correct or reopen it afterwards.`,
+      message: `${match.homeName} v ${match.awayName} ends ${result}. You can correct or reopen it afterwards.`,
       confirmLabel: 'Finish',
     });
     if (isConfirmed) {

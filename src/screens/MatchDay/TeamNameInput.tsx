@@ -10,13 +10,14 @@ import {
   spacing,
   teamAccentColors,
   Text,
+  useAnnouncement,
   useTheme,
 } from '../../design-system';
 import { TEAM_NAME_MAX_LENGTH, type Team } from '../../domain/shared/schema';
 import { parseName } from '../../domain/text/fields';
 import { countCharacters } from '../../domain/text/text';
 
-const LONG_NAME_FONT_SCALE = 0.8;
+const LONG_NAME_FONT_SCALE = 0.85;
 const MAX_FONT_SCALE = 1.3;
 
 interface TeamNameInputProps {
@@ -40,6 +41,12 @@ export function TeamNameInput({
   const [draft, setDraft] = useState<string | null>(null);
   const error = draft === null ? null : parseName(draft, TEAM_NAME_MAX_LENGTH).error;
   const isLongName = countCharacters(name) > LONG_NAME_LENGTH;
+
+  const longNameStyle = {
+    fontFamily: fontFamilies.condensed,
+    fontSize: fontSize * LONG_NAME_FONT_SCALE,
+  };
+  useAnnouncement(error);
 
   function changeText(text: string): void {
     setDraft(text);
@@ -91,10 +98,7 @@ export function TeamNameInput({
               adjustsFontSizeToFit
               minimumFontScale={0.75}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={[
-                styles.name,
-                { fontSize: fontSize * (isLongName ? LONG_NAME_FONT_SCALE : 1) },
-              ]}
+              style={[styles.name, isLongName ? longNameStyle : { fontSize }]}
             >
               {name}
             </Text>
@@ -109,7 +113,7 @@ export function TeamNameInput({
           color="negativeOnScorePanel"
           align="center"
           role="alert"
-          aria-live="polite"
+
           style={styles.error}
         >
           {error}

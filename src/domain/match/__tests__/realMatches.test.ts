@@ -55,13 +55,11 @@ function playCroatiaBrazil() {
 
 describe('England v Iran', () => {
   it('lists the home goals', () => {
-    expect(getScorerSummaries(playEnglandIran(), 'home')).toEqual([
-      '35′, 43′, 45+1′, 62′, 71′, 90′',
-    ]);
+    expect(getScorerSummaries(playEnglandIran(), 'home')).toEqual(['35′ 43′ 45+1′ 62′ 71′ 90′']);
   });
 
   it('lists the away goals', () => {
-    expect(getScorerSummaries(playEnglandIran(), 'away')).toEqual(['65′, 90+13′']);
+    expect(getScorerSummaries(playEnglandIran(), 'away')).toEqual(['65′ 90+13′']);
   });
 
   it('states the result with the half-time score', () => {

@@ -48,7 +48,7 @@ describe('getScorerSummaries', () => {
       time: { period: '2', minute: 15 },
     } as const;
 
-    expect(summarizeGoals({ player: ruby }, penalty)).toEqual(['Ruby 12′, 60′ (pen)']);
+    expect(summarizeGoals({ player: ruby }, penalty)).toEqual(['Ruby 12′ 60′ (pen)']);
   });
 
   it('joins typed names that differ in case or accents', () => {
@@ -57,7 +57,7 @@ describe('getScorerSummaries', () => {
         { player: { playerId: null, name: 'Zoë' } },
         { player: { playerId: null, name: 'zoe' } },
       ),
-    ).toEqual(['Zoë 12′, 12′']);
+    ).toEqual(['Zoë 12′ 12′']);
   });
 
   it('marks an own goal', () => {

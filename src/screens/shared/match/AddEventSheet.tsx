@@ -29,7 +29,7 @@ export function AddEventSheet({
         ))}
         <ListRow
           label="Penalty shoot-out"
-          description="Kept apart from the score"
+
           trailing={<Icon name="ball" />}
           onPress={onSelectShootOut}
         />
