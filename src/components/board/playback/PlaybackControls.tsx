@@ -14,6 +14,7 @@ import type { Playback } from './usePlayback';
 
 const GAP = spacing.xs;
 const STEP_INTERVAL = sizes.touchTarget + GAP;
+const PARTIAL_STEP_WIDTH = 30;
 
 interface PlaybackProps {
   playback: Playback;
@@ -34,13 +35,23 @@ function PlayButton({ playback }: PlaybackProps): ReactElement {
   );
 }
 
+/** If the steps overflow, the viewport ends inside a button, which shows that more follow. */
+function getViewportWidth(availableWidth: number, contentWidth: number): number {
+  if (Math.ceil(availableWidth) >= contentWidth) {
+    return contentWidth;
+  }
+  const wholeStepCount = Math.floor((availableWidth - PARTIAL_STEP_WIDTH) / STEP_INTERVAL);
+  return Math.max(0, wholeStepCount) * STEP_INTERVAL + PARTIAL_STEP_WIDTH;
+}
+
 /** One button per step, in a row that scrolls to keep the selected step in view. */
 function StepSelector({ playback }: PlaybackProps): ReactElement {
   const styles = useStyles();
   const { stepIndex, stepCount, selectStep } = playback;
   const scrollViewRef = useRef<ScrollView>(null);
-  const [viewportWidth, setViewportWidth] = useState(0);
-  const [contentWidth, setContentWidth] = useState(0);
+  const [availableWidth, setAvailableWidth] = useState(Infinity);
+  const contentWidth = stepCount * STEP_INTERVAL - GAP;
+  const viewportWidth = getViewportWidth(availableWidth, contentWidth);
   const isMotionReduced = useReducedMotion();
 
   useEffect(() => {
@@ -50,31 +61,34 @@ function StepSelector({ playback }: PlaybackProps): ReactElement {
   }, [stepIndex, viewportWidth, contentWidth, isMotionReduced]);
 
   return (
-    <ScrollView
-      ref={scrollViewRef}
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.stepScrollView}
-      onLayout={event => setViewportWidth(event.nativeEvent.layout.width)}
-      onContentSizeChange={setContentWidth}
+    <View
+      style={[styles.stepArea, { width: contentWidth }]}
+      onLayout={event => setAvailableWidth(event.nativeEvent.layout.width)}
     >
-      <View role="radiogroup" aria-label="Steps" style={styles.row}>
-        {Array.from({ length: stepCount }, (_, index) => (
-          <Touchable
-            key={index}
-            role="radio"
-            aria-label={`Step ${index + 1}`}
-            aria-checked={index === stepIndex}
-            style={[styles.button, index === stepIndex && styles.selectedButton]}
-            onPress={() => selectStep(index)}
-          >
-            <Text variant="control" color={index === stepIndex ? 'background' : 'text'}>
-              {index + 1}
-            </Text>
-          </Touchable>
-        ))}
-      </View>
-    </ScrollView>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={{ maxWidth: viewportWidth }}
+      >
+        <View role="radiogroup" aria-label="Steps" style={styles.row}>
+          {Array.from({ length: stepCount }, (_, index) => (
+            <Touchable
+              key={index}
+              role="radio"
+              aria-label={`Step ${index + 1}`}
+              aria-checked={index === stepIndex}
+              style={[styles.button, index === stepIndex && styles.selectedButton]}
+              onPress={() => selectStep(index)}
+            >
+              <Text variant="control" color={index === stepIndex ? 'background' : 'text'}>
+                {index + 1}
+              </Text>
+            </Touchable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
   );
 }
 
@@ -135,7 +149,7 @@ export function PlaybackControls({ playback, children }: PlaybackControlsProps):
 
 const useStyles = createThemedStyles(colors => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP },
-  stepScrollView: { flexGrow: 0, flexShrink: 1 },
+  stepArea: { flexShrink: 1 },
   hint: { flexShrink: 1, paddingHorizontal: spacing.xs },
   trailingOptions: { flexGrow: 1, alignItems: 'flex-end' },
   button: {
