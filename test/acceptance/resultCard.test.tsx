@@ -59,7 +59,7 @@ describe('result card', () => {
   it('shows only the date and the teams when the score is left off', async () => {
     await openShareSheet();
 
-    await pressControl('Leave the score off');
+    await pressControl(/^Leave the score off/);
 
     expect(screen.getByTestId('result-card-preview')).toHaveTextContent(
       /^Match day.+2027LionsvTigersChalkwhistle$/,

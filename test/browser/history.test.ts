@@ -29,7 +29,7 @@ function scrollDown(page: Page) {
 
 async function shareScorelessCard(page: Page) {
   await tapControl(page, 'Share');
-  await tapControl(page, 'Leave the score off');
+  await tapControl(page, /^Leave the score off/);
   return receiveDownload(page, () => tapControl(page, 'Share card'));
 }
 
@@ -72,7 +72,7 @@ describe('History', () => {
     await getControl(page, 'Search teams').fill('Lions');
     await getByTestId(page, 'season-card').waitFor({ state: 'detached' });
 
-    expect((await getBox(getControl(page, /, Live,/))).y).toBeGreaterThan(200);
+    expect((await getBox(getControl(page, /, Live$/))).y).toBeGreaterThan(200);
   });
 });
 

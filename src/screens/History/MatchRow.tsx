@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { STATUS_LABELS, StatusBadge } from '../../components/match/StatusBadge';
-import { MatchClock } from '../../components/match/MatchClock';
+import { useElapsedMs } from '../../components/match/useElapsedMs';
 import { SwipeableRow, type SwipeState } from '../../components/SwipeableRow';
 import { spacing, Text } from '../../design-system';
 import { formatMatchDay } from '../../domain/history/dates';
@@ -39,16 +39,14 @@ export function MatchRow({ match, todayMs, isWide, swipeState }: MatchRowProps):
   const navigation = useNavigation();
   const deleteMatch = useDeleteMatch();
   const note = isWide ? formatResultNote(match) : formatShootOutResult(match);
-  const details = [formatMatchDay(match.playedAt, todayMs), note].filter(Boolean).join(' · ');
-  // A running clock is left out of the name, which a screen reader would otherwise repeat.
-  const stoppedTime = match.status !== 'live' && formatClock(match.elapsedMs);
-  const labelParts = [formatMatchTitle(match), STATUS_LABELS[match.status], stoppedTime, details];
+  const clock = formatClock(useElapsedMs(match));
+  const details = [clock, formatMatchDay(match.playedAt, todayMs), note].filter(Boolean);
 
   return (
     <SwipeableRow
       rowId={match.id}
       swipeState={swipeState}
-      label={labelParts.filter(Boolean).join(', ')}
+      label={[formatMatchTitle(match), ...details, STATUS_LABELS[match.status]].join(', ')}
       testID="match-row"
       style={styles.row}
       onPress={() => navigation.navigate('MatchDetail', { matchId: match.id })}
@@ -62,9 +60,8 @@ export function MatchRow({ match, todayMs, isWide, swipeState }: MatchRowProps):
           </Text>{' '}
           {match.awayName}
         </Text>
-        <Text variant="caption" color="textSubdued">
-          <MatchClock match={match} variant="caption" color="textSubdued" style={styles.clock} /> ·{' '}
-          {details}
+        <Text variant="caption" color="textSubdued" style={styles.details}>
+          {details.join(' · ')}
         </Text>
       </View>
       <StatusBadge status={match.status} />
@@ -75,5 +72,5 @@ export function MatchRow({ match, todayMs, isWide, swipeState }: MatchRowProps):
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   texts: { flex: 1, gap: 2 },
-  clock: { fontVariant: ['tabular-nums'] },
+  details: { fontVariant: ['tabular-nums'] },
 });

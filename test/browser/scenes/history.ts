@@ -3,12 +3,10 @@ import { openHistory } from '../helpers/history';
 import type { Scene } from '../helpers/scenes';
 import { getByTestId, getControl, swipeLeft, tapTestId } from '../helpers/touch';
 
-const THUMBNAIL_WAIT_MS = 2_500;
-
 async function openTactics(page: Page) {
   await openHistory(page, 'Tactics');
   await getByTestId(page, 'tactic-thumbnail').first().waitFor();
-  await page.waitForTimeout(THUMBNAIL_WAIT_MS);
+  await page.getByTestId('tactic-thumbnail-placeholder').first().waitFor({ state: 'detached' });
 }
 
 function openMatches(page: Page) {

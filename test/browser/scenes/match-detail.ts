@@ -57,6 +57,6 @@ export const scenes: Scene[] = [
   createScene('share-longest-names', 'long', 1, openShareSheet),
   createScene('share-without-score', 'season', 3, async page => {
     await openShareSheet(page);
-    await tapControl(page, 'Leave the score off');
+    await tapControl(page, /^Leave the score off/);
   }),
 ];
