@@ -19,7 +19,7 @@ import { createThumbnailQueue, type ThumbnailQueue } from './thumbnailQueue';
 /** In design points. The PNG has 2 pixels per point. */
 export const THUMBNAIL_SIZE = { width: 270, height: 180 };
 
-/** Of a larger batch, such as a restored backup, the rest are generated when a list shows them. */
+/** The thumbnails of a larger batch, such as a restored backup, wait until a list shows them. */
 const MAX_BATCH_REQUEST_COUNT = 8;
 
 const ThumbnailQueueContext = createContext<ThumbnailQueue | null>(null);
@@ -65,14 +65,14 @@ export function ThumbnailGenerator({ children }: { children: ReactNode }): React
   useEffect(
     () =>
       tacticStore.subscribe(({ tacticsById }, previousState) => {
-        if (launchStore.getState().isHistoryLoaded) {
-          Array.from(tacticsById.values())
-            .filter(
-              ({ id, updatedAt }) => previousState.tacticsById.get(id)?.updatedAt !== updatedAt,
-            )
-            .sort((first, second) => Date.parse(second.updatedAt) - Date.parse(first.updatedAt))
-            .slice(0, MAX_BATCH_REQUEST_COUNT)
-            .forEach(({ id }) => queue.requestThumbnail(id));
+        const savedTactics = Array.from(tacticsById.values()).filter(
+          ({ id, updatedAt }) => previousState.tacticsById.get(id)?.updatedAt !== updatedAt,
+        );
+        if (
+          launchStore.getState().isHistoryLoaded &&
+          savedTactics.length <= MAX_BATCH_REQUEST_COUNT
+        ) {
+          savedTactics.forEach(({ id }) => queue.requestThumbnail(id));
         }
       }),
     [launchStore, queue, tacticStore],
