@@ -36,7 +36,7 @@ function describeSettings(backup: Backup, plan: RestorePlan): string {
   if (!backup.settings) {
     return '';
   }
-  return plan.settings ? 'From the backup' : 'Yours are kept';
+  return plan.settings ? 'From the file' : 'Yours are kept';
 }
 
 /** Returns what plan does with each kind of record that backup holds. */
@@ -57,7 +57,7 @@ export function describeChanges(backup: Backup, plan: RestorePlan): ChangeDescri
     { icon: 'squad', label: 'Squad', description: describeSquad(backup, plan) },
     { icon: 'rename', label: 'Team name', description: newTeamName },
     { icon: 'settings', label: 'Settings', description: describeSettings(backup, plan) },
-    { icon: 'edit', label: 'Unsaved board', description: plan.draft ? 'From the backup' : '' },
+    { icon: 'edit', label: 'Unsaved board', description: plan.draft ? 'From the file' : '' },
   ];
   return changes.filter(({ description }) => description !== '');
 }
