@@ -26,9 +26,9 @@ async function openSettings(records?: RecordSet) {
   return services;
 }
 
-async function pickFile(services: FakeServices, text: string, rowLabel = 'Restore') {
+async function pickFile(services: FakeServices, text: string, rowTestId = 'restore') {
   services.documentPicker.pickDocument.mockResolvedValueOnce(createDocumentFixture(text));
-  await pressControl(rowLabel);
+  await pressTestId(rowTestId);
   await advanceTime(100);
 }
 
@@ -44,9 +44,9 @@ function holdSecondWrite({ store }: FakeServices) {
   return releaseWrite;
 }
 
-it.each(['Back up', 'Restore', 'Import a tactic'])(
+it.each(['back-up', 'restore', 'import-tactic'])(
   'disables %s until the history is loaded',
-  async label => {
+  async testID => {
     const services = createFakeServices(createStoreWithRecords({ tactics: MANY_TACTICS }));
     const getEntries = services.store.get.bind(services.store);
     services.store.get = keys => (keys.length > 1 ? new Promise(() => {}) : getEntries(keys));
@@ -54,7 +54,7 @@ it.each(['Back up', 'Restore', 'Import a tactic'])(
 
     await pressControl('Settings');
 
-    expect(screen.getByLabelText(label)).toBeDisabled();
+    expect(screen.getByTestId(testID)).toBeDisabled();
   },
 );
 
@@ -62,7 +62,7 @@ describe('Back up', () => {
   it('shows what the file holds', async () => {
     await openSettings({ tactics: MANY_TACTICS, squad: createSquadFixture() });
 
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     expect(screen.getByLabelText('100 tactics')).toBeTruthy();
     expect(screen.getByLabelText('4 players')).toBeTruthy();
@@ -70,7 +70,7 @@ describe('Back up', () => {
 
   it('hands the file to the save dialog', async () => {
     const { documentPicker } = await openSettings();
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     await pressControl('Save file');
 
@@ -80,7 +80,7 @@ describe('Back up', () => {
 
   it('hands the file to the share sheet', async () => {
     const { shareSheet } = await openSettings();
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     await pressControl('Share');
 
@@ -92,7 +92,7 @@ describe('Back up', () => {
   it('claims no success if the save dialog is cancelled', async () => {
     const { documentPicker } = await openSettings();
     documentPicker.saveDocument.mockResolvedValue('cancelled');
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     await pressControl('Save file');
 
@@ -102,7 +102,7 @@ describe('Back up', () => {
   it('reports a failure of the save dialog', async () => {
     const { documentPicker } = await openSettings();
     documentPicker.saveDocument.mockRejectedValue(new Error('ENOSPC'));
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     await pressControl('Save file');
 
@@ -112,7 +112,7 @@ describe('Back up', () => {
   it('can be tried again after a failed write', async () => {
     const { fileStorage } = await openSettings();
     jest.spyOn(fileStorage, 'appendText').mockRejectedValueOnce(new Error('ENOSPC'));
-    await pressControl('Back up');
+    await pressTestId('back-up');
 
     await pressControl('Try again');
 
@@ -246,7 +246,7 @@ describe('Restore', () => {
 describe('Import a tactic', () => {
   it('opens the imported tactic', async () => {
     const services = await openSettings();
-    await pickFile(services, TACTIC_TEXT, 'Import a tactic');
+    await pickFile(services, TACTIC_TEXT, 'import-tactic');
     await pressControl('Import');
 
     await pressControl('Open tactic');
@@ -258,14 +258,14 @@ describe('Import a tactic', () => {
     const tactic = createTacticFixture({ updatedAt: '2026-01-01T00:00:00.000Z' });
     const services = await openSettings({ tactics: [tactic] });
 
-    await pickFile(services, TACTIC_TEXT, 'Import a tactic');
+    await pickFile(services, TACTIC_TEXT, 'import-tactic');
 
     expect(screen.getByText(/^This replaces your older version/)).toBeTruthy();
   });
 
   it('takes only the tactics of a whole backup', async () => {
     const services = await openSettings();
-    await pickFile(services, BACKUP_TEXT, 'Import a tactic');
+    await pickFile(services, BACKUP_TEXT, 'import-tactic');
 
     await pressControl('Import');
 
@@ -275,7 +275,7 @@ describe('Import a tactic', () => {
   it('says so if the file has no tactics', async () => {
     const services = await openSettings();
 
-    await pickFile(services, createBackupText(), 'Import a tactic');
+    await pickFile(services, createBackupText(), 'import-tactic');
 
     expect(screen.getByText('This file has no tactics')).toBeTruthy();
   });

@@ -88,7 +88,7 @@ describe('About', () => {
   it('opens a licence with its copyright notice', async () => {
     await openSettings();
 
-    await pressControl('Barlow fonts');
+    await pressControl(/^Barlow fonts/);
 
     expect(screen.getByText(/^Copyright 2017 The Barlow Project Authors/)).toBeTruthy();
   });

@@ -71,7 +71,7 @@ export const scenes: Scene[] = [
     page.getByText('Available once').scrollIntoViewIfNeeded(),
   ),
   createScene('about', '', page => page.getByLabel('Lucide icons').scrollIntoViewIfNeeded()),
-  createScene('licence', '', page => tapButton(page, 'Barlow fonts')),
+  createScene('licence', '', page => page.getByLabel('Barlow fonts').tap()),
   createScene('backup-progress', 'sample=season', stallStorage, startBackup),
   createScene('backup-ready', 'sample=season', startBackup, waitForBackup),
   createScene('backup-error', '', fillStorage, startBackup),
