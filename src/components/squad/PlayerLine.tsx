@@ -23,6 +23,7 @@ export function PlayerLine({ player, team, badge, children }: PlayerLineProps): 
       <View style={styles.identity}>
         <Text
           variant="bodyStrong"
+          align="left"
           numberOfLines={2}
           style={[styles.name, isNarrow && styles.narrowName, isTablet && styles.tabletName]}
         >

@@ -18,11 +18,17 @@ function createStats(player: Player, isInSquad: boolean): PlayerStats {
 
 /**
  * Returns the totals of each of squadPlayers, under their current names, and of everybody else who
- * appeared in results. A player appears by playing, scoring or assisting.
+ * appeared in results. A player appears by playing, scoring or assisting. The totals start from
+ * laterStats, which is the return value for the results that follow these.
  */
-export function getPlayerStats(results: SquadResult[], squadPlayers: Player[]): PlayerStats[] {
+export function getPlayerStats(
+  results: SquadResult[],
+  squadPlayers: Player[],
+  laterStats: PlayerStats[] = [],
+): PlayerStats[] {
   const getSearchKey = createSearchKeyCache();
-  const statsById = new Map(squadPlayers.map(player => [player.id, createStats(player, true)]));
+  const initialStats = [...squadPlayers.map(player => createStats(player, true)), ...laterStats];
+  const statsById = new Map(initialStats.map(stats => [stats.player.id, { ...stats }]));
   const idsByNameKey = new Map(squadPlayers.map(({ id, name }) => [getSearchKey(name), id]));
 
   function getStats(player: Player): PlayerStats {

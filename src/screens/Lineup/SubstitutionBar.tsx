@@ -112,7 +112,7 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: spacing.sm,
   },
   landscapeOptions: { maxWidth: '55%' },
-  nextOnOption: { maxWidth: 150 },
+  nextOnOption: { maxWidth: 132 },
   panel: {
     minHeight: 52,
     flexDirection: 'row',

@@ -1,21 +1,14 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SectionLabel, spacing, Text } from '../../design-system';
-import { getPlayerStats } from '../../domain/season/playerStats';
+import { LoadingState, SectionLabel, spacing, Text } from '../../design-system';
 import type { SquadResult } from '../../domain/season/results';
-import { useSquadStore } from '../../state/hooks';
 import { PlayerTable } from './PlayerTable';
+import { usePlayerStats } from './usePlayerStats';
 
-export function PlayerSection({ results }: { results: SquadResult[] }): ReactElement | null {
-  const players = useSquadStore(state => state.record.players);
-  // Summing every line-up is the slowest work of the screen, so it runs in a later render.
-  const deferredResults = useDeferredValue<SquadResult[] | null>(results, null);
-  const playerStats = useMemo(
-    () => deferredResults && getPlayerStats(deferredResults, players),
-    [deferredResults, players],
-  );
+export function PlayerSection({ results }: { results: SquadResult[] }): ReactElement {
+  const playerStats = usePlayerStats(results);
   if (playerStats === null) {
-    return null;
+    return <LoadingState label="Adding up the season" />;
   }
 
   return (

@@ -32,7 +32,7 @@ export function RecentForm({ form, onOpenMatch }: RecentFormProps): ReactElement
               >
                 <FormBadge outcome={outcome} size={30} />
                 <View style={styles.texts}>
-                  <Text variant="bodyStrong" numberOfLines={1}>
+                  <Text variant="bodyStrong" align="left" numberOfLines={1}>
                     {opponentName}
                   </Text>
                   <Text variant="caption" color="textSubdued">

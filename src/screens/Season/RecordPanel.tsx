@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import { Card, createThemedStyles, spacing, Text } from '../../design-system';
 import type { SeasonRecord } from '../../domain/season/results';
 
-const LARGE_FONT_SIZE = 56;
-const SMALL_FONT_SIZE = 26;
+/** The compact sizes fit four digits on the narrowest phone. */
+const FONT_SIZES = { regular: { outcome: 56, total: 26 }, compact: { outcome: 32, total: 19 } };
 
 function formatGoalDifference(difference: number): string {
   return difference < 0 ? `−${-difference}` : `${difference > 0 ? '+' : ''}${difference}`;
@@ -44,6 +44,7 @@ interface RecordPanelProps {
 
 export function RecordPanel({ teamName, record }: RecordPanelProps): ReactElement {
   const styles = useStyles();
+  const fontSizes = record.played < 100 ? FONT_SIZES.regular : FONT_SIZES.compact;
   const goalDifference = formatGoalDifference(record.goalsFor - record.goalsAgainst);
   return (
     <Card background="scorePanel" contentStyle={styles.panel}>
@@ -51,16 +52,16 @@ export function RecordPanel({ teamName, record }: RecordPanelProps): ReactElemen
         {teamName}
       </Text>
       <View style={styles.figures}>
-        <Figure label="Won" value={record.won} fontSize={LARGE_FONT_SIZE} />
-        <Figure label="Drawn" value={record.drawn} fontSize={LARGE_FONT_SIZE} />
-        <Figure label="Lost" value={record.lost} fontSize={LARGE_FONT_SIZE} />
+        <Figure label="Won" value={record.won} fontSize={fontSizes.outcome} />
+        <Figure label="Drawn" value={record.drawn} fontSize={fontSizes.outcome} />
+        <Figure label="Lost" value={record.lost} fontSize={fontSizes.outcome} />
       </View>
       <View style={styles.divider} />
       <View style={styles.figures}>
-        <Figure label="Played" value={record.played} fontSize={SMALL_FONT_SIZE} />
-        <Figure label="Scored" value={record.goalsFor} fontSize={SMALL_FONT_SIZE} />
-        <Figure label="Let in" value={record.goalsAgainst} fontSize={SMALL_FONT_SIZE} />
-        <Figure label="Diff" value={goalDifference} fontSize={SMALL_FONT_SIZE} />
+        <Figure label="Played" value={record.played} fontSize={fontSizes.total} />
+        <Figure label="For" value={record.goalsFor} fontSize={fontSizes.total} />
+        <Figure label="Against" value={record.goalsAgainst} fontSize={fontSizes.total} />
+        <Figure label="Diff" value={goalDifference} fontSize={fontSizes.total} />
       </View>
     </Card>
   );

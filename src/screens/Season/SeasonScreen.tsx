@@ -20,7 +20,7 @@ import { SeasonStartRow } from './SeasonStartRow';
 import { useSeasonResults } from './useSeasonResults';
 
 export function SeasonScreen({ navigation }: ScreenProps<'Season'>): ReactElement {
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscape, isTablet, isShort } = useWindowLayout();
   const isHistoryLoaded = useLaunchStore(state => state.isHistoryLoaded);
   const teamName = useSquadStore(state => state.record.teamName);
   const results = useSeasonResults();
@@ -39,7 +39,7 @@ export function SeasonScreen({ navigation }: ScreenProps<'Season'>): ReactElemen
       <Screen header={header} isScrollable>
         <SeasonStartRow />
         <EmptyState
-          icon="season"
+          icon={isShort ? undefined : 'season'}
           title="No results yet"
           message={
             teamName === ''

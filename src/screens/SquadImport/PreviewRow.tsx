@@ -59,6 +59,7 @@ export function PreviewRow({ review, onToggle, onEdit }: PreviewRowProps): React
         <View style={styles.texts}>
           <Text
             variant="bodyStrong"
+            align="left"
             color={row.isIncluded ? 'text' : 'textSubdued'}
             numberOfLines={2}
           >

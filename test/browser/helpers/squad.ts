@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { openHistory } from './history';
 import { getByTestId, tapControl, tapTestId } from './touch';
 
 export const SEVEN_A_SIDE_LIST = `Saturday squad:
@@ -36,7 +37,6 @@ export async function openLineup(page: Page, entryTestId: 'open-match-day' | 're
 }
 
 export async function openSeason(page: Page) {
-  await tapTestId(page, 'open-history');
-  await tapControl(page, 'Matches');
+  await openHistory(page, 'Matches');
   await tapTestId(page, 'season-card');
 }

@@ -1,24 +1,12 @@
 import { createLineupFixture, createSubstitutionFixture } from '../../../../test/fixtures/lineup';
+import { createGoalFixture } from '../../../../test/fixtures/matchEvents';
 import { createMatchFixture, createSquadFixture } from '../../../../test/fixtures/records';
-import type { Match, MatchEvent } from '../../match/schema';
+import type { Match } from '../../match/schema';
 import { getPlayerStats } from '../playerStats';
 import { getSeasonResults } from '../results';
 
 const RUBY = { playerId: 'ruby', name: 'Ruby' };
 const AVA = { playerId: 'ava', name: 'Ava' };
-
-function createGoal(overrides: Partial<Extract<MatchEvent, { type: 'goal' }>>): MatchEvent {
-  return {
-    id: 'goal-1',
-    type: 'goal',
-    team: 'home',
-    time: null,
-    goalKind: 'regular',
-    player: null,
-    assist: null,
-    ...overrides,
-  };
-}
 
 function getStatsByName(matches: Partial<Match>[], players = createSquadFixture().players) {
   const finishedMatches = matches.map(match =>
@@ -53,31 +41,31 @@ describe('getPlayerStats', () => {
   });
 
   it('counts one appearance for a scorer in a match without a line-up', () => {
-    const events = [createGoal({ player: RUBY }), createGoal({ player: RUBY })];
+    const events = [createGoalFixture({ player: RUBY }), createGoalFixture({ player: RUBY })];
 
     expect(getStatsByName([{ events }]).Ruby).toMatchObject({ appearances: 1, goals: 2 });
   });
 
   it('counts assists', () => {
-    const events = [createGoal({ player: RUBY, assist: AVA })];
+    const events = [createGoalFixture({ player: RUBY, assist: AVA })];
 
     expect(getStatsByName([{ events }]).Ava).toMatchObject({ goals: 0, assists: 1 });
   });
 
   it('credits an own goal to nobody', () => {
-    const events = [createGoal({ player: RUBY, goalKind: 'own-goal' })];
+    const events = [createGoalFixture({ player: RUBY, goalKind: 'own-goal' })];
 
     expect(getStatsByName([{ events }]).Ruby?.goals).toBe(0);
   });
 
   it('ignores an opposing scorer who has the name of a squad player', () => {
-    const events = [createGoal({ team: 'away', player: { playerId: null, name: 'Ruby' } })];
+    const events = [createGoalFixture({ team: 'away', player: { playerId: null, name: 'Ruby' } })];
 
     expect(getStatsByName([{ events }]).Ruby?.goals).toBe(0);
   });
 
   it('credits a typed name to the squad player who has it', () => {
-    const events = [createGoal({ player: { playerId: null, name: 'ruby' } })];
+    const events = [createGoalFixture({ player: { playerId: null, name: 'ruby' } })];
 
     expect(getStatsByName([{ events }]).Ruby?.goals).toBe(1);
   });
@@ -85,7 +73,7 @@ describe('getPlayerStats', () => {
   it('lists a renamed player under the current name', () => {
     const players = [{ id: 'ruby', name: 'Ruby Hall', number: 9 }];
 
-    const stats = getStatsByName([{ events: [createGoal({ player: RUBY })] }], players);
+    const stats = getStatsByName([{ events: [createGoalFixture({ player: RUBY })] }], players);
 
     expect(stats['Ruby Hall']?.goals).toBe(1);
   });

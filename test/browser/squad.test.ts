@@ -1,0 +1,63 @@
+import { openApp, relaunchApp } from './helpers/openApp';
+import { importSquad, openLineup, openSeason } from './helpers/squad';
+import {
+  getByTestId,
+  getByText,
+  getControl,
+  swipeLeft,
+  tapControl,
+  tapTestId,
+} from './helpers/touch';
+
+const STARTER_NAMES = ['Maya', 'Ruby', 'Ava', 'Zoë', 'Noor', 'Lena', 'Isla'];
+
+it('keeps a pasted squad after a relaunch', async () => {
+  const page = await openApp();
+  await importSquad(page);
+
+  await relaunchApp(page);
+  await tapControl(page, 'Squad');
+
+  await getControl(page, 'Zoë, number 2').waitFor();
+  expect(await getByTestId(page, 'player-row').count()).toBe(10);
+});
+
+it('removes a player with a swipe', async () => {
+  const page = await openApp({ query: 'sample=season' });
+  await tapControl(page, 'Squad');
+
+  await swipeLeft(getControl(page, 'Noor, number 3'));
+  await tapTestId(page, 'row-delete');
+  await tapTestId(page, 'dialog-confirm');
+
+  await getControl(page, 'Noor, number 3').waitFor({ state: 'detached' });
+  expect(await getByTestId(page, 'player-row').count()).toBe(9);
+});
+
+it('keeps a two-tap substitution of a 7-a-side line-up after a relaunch', async () => {
+  const page = await openApp();
+  await importSquad(page);
+  await openLineup(page, 'open-match-day');
+  await tapTestId(page, 'lineup-side-home');
+  for (const name of STARTER_NAMES) {
+    await tapControl(page, `${name} starts`);
+  }
+  await tapControl(page, 'Save with 7 starters');
+
+  await tapControl(page, /^Ruby,/);
+  await tapControl(page, /^Priya,/);
+  await relaunchApp(page);
+  await openLineup(page, 'resume-card');
+
+  expect(await getByText(page, /on for/).textContent()).toBe('Priya on for Ruby · 00:00');
+});
+
+it('shows the top scorer first after a tap on the Goals column', async () => {
+  const page = await openApp({ query: 'sample=season' });
+  await openSeason(page);
+
+  await tapControl(page, 'Sort by goals');
+
+  const label = await getByTestId(page, 'season-player-row').first().getAttribute('aria-label');
+  expect(label).toMatch(/^Ruby, .* 6 goals/);
+});
