@@ -3,7 +3,14 @@ import { readFileSync } from 'node:fs';
 import type { RecordSet } from '../../dev/samples/storeEntries';
 import { version } from '../../app.json';
 import licences from '../../src/screens/Settings/about/licences.json';
-import { advanceTime, enterText, launchApp, pressControl, relaunchApp } from '../helpers/launchApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressControl,
+  pressTestId,
+  relaunchApp,
+} from '../helpers/launchApp';
 
 async function openSettings(records?: RecordSet) {
   const services = await launchApp(records);
@@ -56,7 +63,7 @@ describe('default team names', () => {
     await enterText('Away team', 'Tigers');
     await pressControl('Back');
 
-    await pressControl(/^Match Day/);
+    await pressTestId('open-match-day');
 
     expect(screen.getByTestId('away-name-input')).toHaveDisplayValue('Tigers');
   });
