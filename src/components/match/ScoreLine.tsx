@@ -9,6 +9,8 @@ import { countCharacters } from '../../domain/text/text';
 
 /** A team name of more characters is drawn in the condensed font. */
 export const LONG_NAME_LENGTH = 12;
+/** Wrapping would split a word of this length, so its name is truncated on one line. */
+const LONG_WORD_PATTERN = /\S{10}/;
 
 interface ScoreLineProps {
   match: Pick<Match, 'homeName' | 'awayName' | 'homeScore' | 'awayScore'>;
@@ -24,7 +26,7 @@ export function ScoreLine({ match, scoreFontSize }: ScoreLineProps): ReactElemen
         variant="rowTitle"
         color="onScorePanel"
         align={team === 'home' ? 'left' : 'right'}
-        numberOfLines={1}
+        numberOfLines={LONG_WORD_PATTERN.test(name) ? 1 : 2}
         style={[styles.name, countCharacters(name) > LONG_NAME_LENGTH && styles.longName]}
       >
         {name}

@@ -13,6 +13,7 @@ import {
 import type { Team } from '../../domain/shared/schema';
 
 const TIME_COLUMN_WIDTH = 56;
+const TEAM_BAR_WIDTH = 4;
 const MAX_TIME_COLUMN_SCALE = 1.3;
 
 interface TimelineRowProps {
@@ -43,7 +44,7 @@ export function TimelineRow({
 }: TimelineRowProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowLayout();
-  const minWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
+  const timeWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
   return (
     <Touchable
       aria-label={accessibleName}
@@ -52,29 +53,32 @@ export function TimelineRow({
       pressedStyle={styles.pressedRow}
       onPress={onPress}
     >
-      <Text variant="number" style={[styles.time, { minWidth }]}>
-        {time}
-      </Text>
-      <View style={[styles.teamBar, team && { backgroundColor: teamAccentColors[team] }]} />
-      <View style={styles.texts}>
-        <View style={styles.titleLine}>
-          <Text
-            variant="bodyStrong"
-            color={isTitleAction ? 'primary' : 'text'}
-            numberOfLines={1}
-            style={styles.title}
-          >
-            {title}
-          </Text>
-          {trailing}
-        </View>
-        {description !== null && (
-          <Text variant="caption" color="textSubdued" numberOfLines={1}>
-            {description}
-          </Text>
-        )}
+      <View style={styles.line}>
+        <Text variant="number" style={[styles.time, { minWidth: timeWidth }]}>
+          {time}
+        </Text>
+        <View style={[styles.teamBar, team && { backgroundColor: teamAccentColors[team] }]} />
+        <Text
+          variant="bodyStrong"
+          color={isTitleAction ? 'primary' : 'text'}
+          numberOfLines={1}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+        {trailing}
+        <Icon name="forward" size={16} color="textSubdued" />
       </View>
-      <Icon name="forward" size={16} color="textSubdued" />
+      {description !== null && (
+        <Text
+          variant="caption"
+          color="textSubdued"
+          numberOfLines={1}
+          style={{ marginLeft: timeWidth + TEAM_BAR_WIDTH + 2 * spacing.sm }}
+        >
+          {description}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -82,17 +86,19 @@ export function TimelineRow({
 const useStyles = createThemedStyles(colors => ({
   row: {
     minHeight: 48,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: 6,
   },
   pressedRow: { backgroundColor: colors.surfaceMuted },
   time: { fontSize: 20 },
-  teamBar: { width: 4, height: 22, borderRadius: radii.pill, backgroundColor: colors.divider },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  teamBar: {
+    width: TEAM_BAR_WIDTH,
+    height: 22,
+    borderRadius: radii.pill,
+    backgroundColor: colors.divider,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   title: { flex: 1 },
-  texts: { flex: 1, paddingLeft: spacing.xs },
 }));
