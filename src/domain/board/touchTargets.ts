@@ -7,9 +7,9 @@ import {
 } from '../geometry/pitch';
 import type { Projection } from '../geometry/projection';
 import { getZoneHandle } from './items';
-import { isZone, listPieces, type Zone } from './pieces';
+import { isToken, isZone, listPieces, type Zone } from './pieces';
 import type { PitchPoint, PitchView, Step } from './schema';
-import { ERASE_DISTANCE, GRAB_DISTANCE } from './touchThresholds';
+import { ERASE_DISTANCE, GRAB_DISTANCE, RECTANGLE_MIN_DISTANCE } from './touchThresholds';
 
 export type DragTarget = { kind: 'piece'; piece: Piece } | { kind: 'handle'; zone: Zone };
 export type EraseTarget = { kind: 'stroke' | 'item'; id: string };
@@ -44,6 +44,12 @@ function listVisiblePieces(pieces: Piece[], pitchView: PitchView): Piece[] {
   return pieces.filter(piece => !isZone(piece) && isInsideBounds(piece, bounds));
 }
 
+function getTargetDistance(piece: Piece, point: PitchPoint, projection: Projection): number {
+  const distance = getDistanceToPiece(piece, point, projection);
+  const isRectangle = !isToken(piece) && (piece.kind === 'note' || piece.kind === 'mini-goal');
+  return isRectangle ? Math.max(distance, RECTANGLE_MIN_DISTANCE) : distance;
+}
+
 function findZoneAt(step: Step, point: PitchPoint, projection: Projection): Zone | null {
   const candidates = step.items
     .filter(isZone)
@@ -64,7 +70,7 @@ export function findDragTarget(
     })),
     ...listVisiblePieces(listPieces(step), projection.pitchView).map(piece => ({
       target: { kind: 'piece' as const, piece },
-      distance: getDistanceToPiece(piece, point, projection),
+      distance: getTargetDistance(piece, point, projection),
     })),
   ];
   // On a tablet a token is larger than GRAB_DISTANCE.
@@ -82,7 +88,7 @@ export function findEraseTarget(
   const candidates: Candidate<EraseTarget>[] = [
     ...listVisiblePieces(step.items, projection.pitchView).map(item => ({
       target: { kind: 'item' as const, id: item.id },
-      distance: getDistanceToPiece(item, point, projection),
+      distance: getTargetDistance(item, point, projection),
     })),
     ...step.strokes.map(stroke => ({
       target: { kind: 'stroke' as const, id: stroke.id },

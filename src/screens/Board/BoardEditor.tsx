@@ -34,7 +34,7 @@ export function BoardEditor({
   isPreview,
   onBack,
 }: BoardEditorProps): ReactElement {
-  const { isLandscape, isTablet } = useWindowLayout();
+  const { isLandscape, isNarrow, isTablet } = useWindowLayout();
   const { tactic, savedBoard, saveTactic } = useSavedTactic(tacticId, newBoard);
   const editor = useBoardEditor(savedBoard, draftBoard);
   const { board } = editor;
@@ -64,7 +64,7 @@ export function BoardEditor({
   return (
     <>
       <Layout
-        title={tactic?.name ?? 'New tactic'}
+        title={tactic?.name ?? (isNarrow ? 'Board' : 'New tactic')}
         editor={editor}
         onBack={onBack}
         onSave={() => openSheet({ name: 'save' })}

@@ -92,13 +92,13 @@ export async function selectLineType(page: Page, label: string) {
 export async function drawCornerRoutine(page: Page) {
   await openBoard(page);
   await tapControls(page, 'More', 'Attacking corner', 'Arrow', 'Steps');
-  await dragFromPiece(page, 'ball', { x: 0.89, y: 0.45 });
+  await dragFromPiece(page, 'ball', { x: 0.865, y: 0.49 });
   await selectLineType(page, 'Run');
-  await dragFromPiece(page, 'token-home-9', { x: 0.89, y: 0.45 });
+  await dragFromPiece(page, 'token-home-9', { x: 0.865, y: 0.49 });
   await tapControls(page, '+ Step');
   await selectLineType(page, 'Pass');
   await dragFromPiece(page, 'ball', await getPitchPosition(page, 'token-home-8'));
   await tapControls(page, '+ Step');
   await selectLineType(page, 'Shot');
-  await dragFromPiece(page, 'ball', { x: 1, y: 0.42 });
+  await dragFromPiece(page, 'ball', { x: 1, y: 0.46 });
 }

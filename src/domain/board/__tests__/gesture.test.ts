@@ -6,6 +6,7 @@ import { finishGesture, holdGesture, moveGesture, startGesture } from '../gestur
 const PROJECTION = createProjection({ width: Infinity, height: 372 }, 'landscape');
 const TOKEN = createTokenFixture({ x: 0.5, y: 0.5 });
 const ZONE = { id: 'zone', kind: 'zone', x: 0.5, y: 0.5, sizeX: 0.4, sizeY: 0.4 };
+const NOTE = { id: 'note', kind: 'note', x: 0.5, y: 0.5, text: 'Attack the near post' };
 const STROKE = createStrokeFixture({ points: [createPoint(-100, 100), createPoint(100, 100)] });
 const STEP = { tokens: [TOKEN], strokes: [STROKE], items: [] };
 
@@ -70,6 +71,10 @@ describe('Move', () => {
     expect(getResult('move', [[10, 0], [50, 0]], { ...STEP, items: [ZONE] }).piece).toBe(TOKEN);
   });
 
+  it('prefers a token to the note beneath it', () => {
+    expect(getResult('move', [[10, 0], [50, 0]], { ...STEP, items: [NOTE] }).piece).toBe(TOKEN);
+  });
+
   it('drags a zone by its interior', () => {
     expect(getResult('move', [[-60, 0], [0, 0]], { ...STEP, items: [ZONE] }).piece).toBe(ZONE);
   });
@@ -124,6 +129,12 @@ describe('Erase', () => {
     const step = { ...STEP, items: [{ ...ZONE, sizeY: 0.8 }] };
 
     expect(getResult('erase', [[0, 90]], step).target.kind).toBe('stroke');
+  });
+
+  it('prefers a stroke to the note that it passes', () => {
+    const step = { ...STEP, items: [{ ...NOTE, ...createPoint(0, 80) }] };
+
+    expect(getResult('erase', [[0, 95]], step).target.kind).toBe('stroke');
   });
 
   it('takes a zone by its interior', () => {

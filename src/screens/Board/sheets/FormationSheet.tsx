@@ -1,6 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Chip, SegmentedControl, Sheet, spacing, useWindowLayout } from '../../../design-system';
+import {
+  Chip,
+  Field,
+  SegmentedControl,
+  Sheet,
+  spacing,
+  useWindowLayout,
+} from '../../../design-system';
 import { createTeamTokens } from '../../../domain/board/createBoard';
 import { listFormations, type Formation } from '../../../domain/board/formations';
 import { TEAM_SIZES, type Board } from '../../../domain/board/schema';
@@ -68,19 +75,21 @@ export function FormationSheet({ board, onEdit, onClose }: FormationSheetProps):
         value={team}
         onChange={setTeam}
       />
-      <View role="radiogroup" aria-label="Players a side" style={styles.teamSizes}>
-        {TEAM_SIZES.map(size => (
-          <Chip
-            key={size}
-            role="radio"
-            label={size === teamSize && !isNarrow ? `${size} a side` : String(size)}
-            accessibleName={`${size} a side`}
-            isSelected={size === teamSize}
-            style={styles.teamSize}
-            onPress={() => setTeamSize(size)}
-          />
-        ))}
-      </View>
+      <Field label={isNarrow ? 'Players a side' : undefined}>
+        <View role="radiogroup" aria-label="Players a side" style={styles.teamSizes}>
+          {TEAM_SIZES.map(size => (
+            <Chip
+              key={size}
+              role="radio"
+              label={size === teamSize && !isNarrow ? `${size} a side` : String(size)}
+              accessibleName={`${size} a side`}
+              isSelected={size === teamSize}
+              style={styles.teamSize}
+              onPress={() => setTeamSize(size)}
+            />
+          ))}
+        </View>
+      </Field>
       <PresetGrid presets={presets} labelVariant="number" />
     </Sheet>
   );

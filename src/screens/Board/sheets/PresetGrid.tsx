@@ -33,10 +33,11 @@ interface PresetGridProps {
 /** A row of up to 4 cards, as wide as a Sheet, each with a picture of its preset. */
 export function PresetGrid({ presets, labelVariant }: PresetGridProps): ReactElement {
   const styles = useStyles();
-  const { width } = useWindowLayout();
+  const { width, isNarrow } = useWindowLayout();
   const rowWidth = Math.min(width, SHEET_MAX_WIDTH) - 2 * (spacing.lg + sizes.border);
   const cardWidth = Math.floor((rowWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT);
   const pictureSize = { width: cardWidth - 2 * sizes.border, height: Infinity };
+  const numberStyle = isNarrow ? styles.narrowNumber : styles.number;
 
   return (
     <View style={styles.row}>
@@ -61,7 +62,7 @@ export function PresetGrid({ presets, labelVariant }: PresetGridProps): ReactEle
               color={isSelected ? 'onHighlight' : 'text'}
               align="center"
               maxFontSizeMultiplier={1.1}
-              style={labelVariant === 'number' ? styles.number : styles.words}
+              style={labelVariant === 'number' ? numberStyle : styles.words}
             >
               {label}
             </Text>
@@ -84,5 +85,6 @@ const useStyles = createThemedStyles(colors => ({
   selectedCard: { borderColor: colors.text, backgroundColor: colors.highlight },
   caption: { flexGrow: 1, justifyContent: 'center', paddingVertical: spacing.xs },
   number: { fontSize: 18 },
+  narrowNumber: { fontSize: 15 },
   words: { fontSize: 12 },
 }));

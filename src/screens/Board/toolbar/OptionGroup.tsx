@@ -23,7 +23,8 @@ export function OptionGroup({ isVertical, children }: OptionGroupProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 0, height: sizes.touchTarget },
+  // The targets are larger than their swatches, so they may extend into the screen margin.
+  row: { flexGrow: 0, height: sizes.touchTarget, marginHorizontal: -spacing.xs },
   content: { flexGrow: 1, justifyContent: 'center', rowGap: spacing.xs },
   rowContent: { alignItems: 'center' },
 });

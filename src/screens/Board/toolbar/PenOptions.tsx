@@ -6,7 +6,7 @@ import { LineTypeButton } from './LineTypeButton';
 import { ColorSwatches, WidthCycleButton, WidthSwatches, type PenProps } from './PenSwatches';
 
 /** The window width that fits 4 colours, 3 widths and the line type in one row. */
-const FULL_ROW_WIDTH = 8 * sizes.touchTarget + 2 * spacing.sm;
+const FULL_ROW_WIDTH = 8 * sizes.touchTarget + 2 * spacing.xs;
 /** The window width that also fits all line types. */
 const INLINE_LINE_TYPES_WIDTH = 700;
 
@@ -89,5 +89,5 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   column: { gap: spacing.xs },
   choice: { minWidth: 70 },
-  trailingButton: { flexGrow: 1, maxWidth: 58 },
+  trailingButton: { flexGrow: 1, maxWidth: 52 },
 });
