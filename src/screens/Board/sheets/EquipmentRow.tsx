@@ -21,7 +21,7 @@ const TILES: { content: ItemContent; sample?: ItemContent; scale: number }[] = [
   { content: { kind: 'cone' }, scale: 8 },
   { content: { kind: 'mini-goal' }, scale: 5.5 },
   { content: DEFAULT_ZONE, sample: { kind: 'zone', sizeX: 0.05, sizeY: 0.1 }, scale: 5 },
-  { content: { kind: 'note', text: 'Aa' }, scale: 6 },
+  { content: { kind: 'note', text: '•••' }, scale: 6 },
 ];
 
 function ItemSample({ content, scale }: { content: ItemContent; scale: number }): ReactElement {
