@@ -17,8 +17,8 @@ async function findSeriousViolations(page: Page, colorScheme: 'light' | 'dark') 
 
 it.each(loadScenes())('$name has no serious axe-core finding in either theme', async scene => {
   const page = await openApp({ query: scene.query, isMotionReduced: true });
-  await page.addScriptTag({ content: axe.source });
   await showScene(page, scene);
+  await page.addScriptTag({ content: axe.source });
 
   const violations = [
     ...(await findSeriousViolations(page, 'light')),

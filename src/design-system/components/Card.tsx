@@ -10,7 +10,10 @@ interface CardProps {
   background?: ColorName;
   /** Positions the card. */
   style?: StyleProp<ViewStyle>;
-  /** Lays out the card's children. A card has no padding of its own. */
+  /**
+   * Lays out the card's children. A card has no padding of its own. Add flexGrow: 0 if the parent
+   * does not stretch the card: Yoga would otherwise grow it to all of the available height.
+   */
   contentStyle?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;

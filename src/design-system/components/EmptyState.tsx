@@ -69,7 +69,7 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
   },
   iconCard: { marginBottom: spacing.xs, transform: [{ rotate: '-4deg' }] },
-  iconCardContent: { padding: spacing.lg },
+  iconCardContent: { flexGrow: 0, padding: spacing.lg },
   texts: { width: '100%', maxWidth: 400, gap: spacing.sm },
   actions: { minWidth: 220, maxWidth: '100%', gap: spacing.md },
 });

@@ -28,7 +28,7 @@ export function Header({ title, onBack, children }: HeaderProps): ReactElement {
       <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
-      {children}
+      <View style={styles.actions}>{children}</View>
     </View>
   );
 }
@@ -43,4 +43,10 @@ const useStyles = createThemedStyles(colors => ({
     borderBottomColor: colors.outline,
   },
   title: { flex: 1 },
+  actions: {
+    height: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
 }));

@@ -16,7 +16,7 @@ import EyeOffIcon from 'lucide-react-native/icons/eye-off';
 import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FilmIcon from 'lucide-react-native/icons/film';
 import FlagIcon from 'lucide-react-native/icons/flag';
-import FlipHorizontal2Icon from 'lucide-react-native/icons/flip-horizontal-2';
+import FlipVertical2Icon from 'lucide-react-native/icons/flip-vertical-2';
 import GaugeIcon from 'lucide-react-native/icons/gauge';
 import GoalIcon from 'lucide-react-native/icons/goal';
 import HardDriveIcon from 'lucide-react-native/icons/hard-drive';
@@ -81,7 +81,7 @@ export const icons = {
   exportImage: ImageDownIcon,
   file: FileTextIcon,
   finish: FlagIcon,
-  flip: FlipHorizontal2Icon,
+  flip: FlipVertical2Icon,
   formation: LayoutGridIcon,
   forward: ChevronRightIcon,
   goal: GoalIcon,
