@@ -130,10 +130,10 @@ export function createMatchStore({ writeQueue, clock }: StoreContext): StoreApi<
 
       addLoadedMatches: mergeMatches,
 
-      importMatches(matches) {
-        matches.forEach(match => writeMatch(match));
+      async importMatches(matches) {
+        const writes = matches.map(match => writeMatch(match));
         mergeMatches(matches);
-        return writeQueue.flush();
+        return (await Promise.all(writes)).every(Boolean);
       },
     };
   });

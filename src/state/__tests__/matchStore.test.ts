@@ -74,3 +74,10 @@ it('does not restore a deleted match through a later update', () => {
 
   expect(getState().matchesById.size).toBe(0);
 });
+
+it('reports an import as failed if the key of a match is locked', async () => {
+  const { getState, writeQueue } = setUpStore();
+  writeQueue.lockKey('match:match-1');
+
+  expect(await getState().importMatches([createMatchFixture()])).toBe(false);
+});

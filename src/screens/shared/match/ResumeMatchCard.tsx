@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { MatchClock } from '../../../components/match/MatchClock';
 import { ScoreLine } from '../../../components/match/ScoreLine';
-import { STATUS_LABELS, StatusBadge } from '../../../components/match/StatusBadge';
+import { StatusBadge } from '../../../components/match/StatusBadge';
 import {
   createThemedStyles,
   Icon,
@@ -15,7 +15,6 @@ import {
   useWindowLayout,
 } from '../../../design-system';
 import { getPeriod, PERIOD_NAMES } from '../../../domain/match/periods';
-import { formatMatchTitle } from '../../../domain/match/result';
 import { useMatchStore } from '../../../state/hooks';
 import { selectUnfinishedMatch } from '../../../state/matchStore';
 
@@ -30,7 +29,6 @@ export function ResumeMatchCard(): ReactElement | null {
   }
   return (
     <PressableCard
-      label={`Resume match: ${formatMatchTitle(match)}, ${STATUS_LABELS[match.status]}`}
       background="scorePanel"
       contentStyle={isShort ? styles.shortContent : styles.content}
       testID="resume-card"
