@@ -189,7 +189,7 @@ describe('substitutions', () => {
     const players = createSquadFixture().players.slice(0, 2);
     await openLiveLineup({ lineup: createLineupFixture({ players }) });
 
-    await pressControl('Ava has arrived');
+    await pressControl('8 Ava has arrived');
 
     expect(getRowSummaries()).toEqual(['Maya 10', 'Ruby 10', 'Ava 0 Next on']);
   });

@@ -45,7 +45,7 @@ describe('season card', () => {
 
     await openHistory('Matches');
 
-    expect(screen.getByLabelText('Season: 1 won, 0 drawn, 0 lost')).toBeOnTheScreen();
+    expect(screen.getByTestId('season-card')).toHaveTextContent(/1 W · 0 D · 0 L/);
   });
 });
 
@@ -126,7 +126,7 @@ describe('a past match', () => {
   async function openRubySheet() {
     await launchWithSeason();
     await pressControl('Squad');
-    await pressControl('Ruby, number 9');
+    await pressControl('9 Ruby');
   }
 
   async function openPastMatch() {

@@ -54,7 +54,7 @@ describe('Squad', () => {
     await relaunchApp(services);
     await pressControl('Squad');
 
-    expect(getPlayerLabels()).toEqual(['Zoë, number 7']);
+    expect(getPlayerLabels()).toEqual(['7 Zoë']);
   });
 
   it('adds several players from one sheet', async () => {
@@ -70,7 +70,7 @@ describe('Squad', () => {
 
   it('refuses a number that another player has', async () => {
     await openSquad(createSquadFixture());
-    await pressControl('Maya, number 1');
+    await pressControl('1 Maya');
 
     await enterText('Number', '9');
 
@@ -81,12 +81,12 @@ describe('Squad', () => {
   it('removes a player through the accessibility action of the row', async () => {
     await openSquad(createSquadFixture());
 
-    fireEvent(screen.getByLabelText('Ruby, number 9'), 'accessibilityAction', {
+    fireEvent(screen.getByLabelText('9 Ruby'), 'accessibilityAction', {
       nativeEvent: { actionName: 'delete' },
     });
     await pressTestId('dialog-confirm');
 
-    expect(getPlayerLabels()).toEqual(['Maya, number 1', 'Priya, number 4', 'Ava, number 8']);
+    expect(getPlayerLabels()).toEqual(['1 Maya', '4 Priya', '8 Ava']);
   });
 
   it('disables Add player at 40 players', async () => {
@@ -114,7 +114,7 @@ describe('Paste a list', () => {
       await pressControl(saveLabel);
     }
 
-    expect(getPlayerLabels()).toEqual(['Zoë, number 7', 'Ana']);
+    expect(getPlayerLabels()).toEqual(['7 Zoë', 'Ana']);
   });
 
   it('blocks saving while a row is marked with its cause', async () => {
@@ -135,7 +135,7 @@ describe('Paste a list', () => {
     await pressControl('Save');
     await pressTestId('squad-import-save');
 
-    expect(getPlayerLabels()).toEqual(['Zoë, number 7', 'Ana, number 10']);
+    expect(getPlayerLabels()).toEqual(['7 Zoë', '10 Ana']);
   });
 
   it('saves the other rows after the marked ones are left out', async () => {
@@ -145,7 +145,7 @@ describe('Paste a list', () => {
     await pressControl('Leave out marked rows');
     await pressTestId('squad-import-save');
 
-    expect(getPlayerLabels()).toEqual(['Zoë, number 7']);
+    expect(getPlayerLabels()).toEqual(['7 Zoë']);
   });
 
   it('includes a name that was taken for a title', async () => {
@@ -155,14 +155,14 @@ describe('Paste a list', () => {
     await pressControl('Include Friday');
     await pressTestId('squad-import-save');
 
-    expect(getPlayerLabels()).toEqual(['Zoë, number 7', 'Friday']);
+    expect(getPlayerLabels()).toEqual(['7 Zoë', 'Friday']);
   });
 
   it('drops list numbering on request', async () => {
     await openSquad();
     await previewList('1. Zoë\n2. Ana\n3. Kai');
 
-    await pressControl('Not shirt numbers?');
+    await pressControl(/^Not shirt numbers\?/);
     await pressTestId('squad-import-save');
 
     expect(getPlayerLabels()).toEqual(['Ana', 'Kai', 'Zoë']);

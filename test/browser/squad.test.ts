@@ -18,7 +18,7 @@ it('keeps a pasted squad after a relaunch', async () => {
   await relaunchApp(page);
   await tapControl(page, 'Squad');
 
-  await getControl(page, 'Zoë, number 2').waitFor();
+  await getControl(page, '2 Zoë').waitFor();
   expect(await getByTestId(page, 'player-row').count()).toBe(10);
 });
 
@@ -26,11 +26,11 @@ it('removes a player with a swipe', async () => {
   const page = await openApp({ query: 'sample=season' });
   await tapControl(page, 'Squad');
 
-  await swipeLeft(getControl(page, 'Noor, number 3'));
+  await swipeLeft(getControl(page, '3 Noor'));
   await tapTestId(page, 'row-delete');
   await tapTestId(page, 'dialog-confirm');
 
-  await getControl(page, 'Noor, number 3').waitFor({ state: 'detached' });
+  await getControl(page, '3 Noor').waitFor({ state: 'detached' });
   expect(await getByTestId(page, 'player-row').count()).toBe(9);
 });
 

@@ -26,6 +26,11 @@ export function removePlayer(players: Player[], playerId: string): Player[] {
   return players.filter(({ id }) => id !== playerId);
 }
 
+/** Returns the text of a player's row in reading order, for example "9 Ruby". */
+export function formatPlayer({ name, number }: Omit<Player, 'id'>): string {
+  return number === null ? name : `${number} ${name}`;
+}
+
 /** Returns the accessible name of a player, for example "Ruby, number 9". */
 export function describePlayer({ name, number }: Omit<Player, 'id'>): string {
   return number === null ? name : `${name}, number ${number}`;

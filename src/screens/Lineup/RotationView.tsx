@@ -17,6 +17,7 @@ import { getRotation, getSentOffIds, type RotationEntry } from '../../domain/lin
 import type { Lineup } from '../../domain/lineup/schema';
 import { createTeamSheet } from '../../domain/lineup/teamSheet';
 import type { Match } from '../../domain/match/schema';
+import { formatPlayer } from '../../domain/squad/players';
 import type { Player } from '../../domain/squad/schema';
 import { LineupHeader } from './LineupHeader';
 import { RotationRow, type RowBadge } from './RotationRow';
@@ -110,7 +111,7 @@ export function RotationView({
               {absentEntries.map(({ player }) => (
                 <Touchable
                   key={player.id}
-                  aria-label={`${player.name} has arrived`}
+                  aria-label={`${formatPlayer(player)} has arrived`}
                   onPress={() => substitutions.addToBench(player)}
                 >
                   <PlayerLine player={player} team={lineup.team}>

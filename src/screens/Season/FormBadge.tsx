@@ -9,13 +9,14 @@ const OUTCOME_STYLES: Record<Outcome, { letter: string; background: ColorName }>
   lost: { letter: 'L', background: 'negativeOnScorePanel' },
 };
 
-/** A decorative W, D or L. The row that contains it provides the accessible name. */
+/** A W, D or L, which a screen reader announces as the whole word. */
 export function FormBadge({ outcome, size }: { outcome: Outcome; size: number }): ReactElement {
   const { colors } = useTheme();
   const { letter, background } = OUTCOME_STYLES[outcome];
   return (
     <View
-      aria-hidden
+      role="img"
+      aria-label={outcome}
       style={[styles.badge, { width: size, height: size, backgroundColor: colors[background] }]}
     >
       <Text

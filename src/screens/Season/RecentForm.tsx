@@ -11,7 +11,7 @@ interface RecentFormProps {
   onOpenMatch(matchId: string): void;
 }
 
-/** The latest results, newest first, with the squad's goals before the opponent's. */
+/** The latest results, newest first, with the squad's goals first. Its content names a row. */
 export function RecentForm({ form, onOpenMatch }: RecentFormProps): ReactElement {
   return (
     <View style={styles.section}>
@@ -25,7 +25,7 @@ export function RecentForm({ form, onOpenMatch }: RecentFormProps): ReactElement
             return (
               <Touchable
                 key={match.id}
-                aria-label={`${opponentName}, ${outcome} ${score}, ${details}`}
+                aria-label={undefined}
                 testID="form-row"
                 style={styles.row}
                 onPress={() => onOpenMatch(match.id)}

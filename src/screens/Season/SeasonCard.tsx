@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, PressableCard, spacing, Text, useWindowLayout } from '../../design-system';
 import { getSeasonRecord } from '../../domain/season/results';
 import { useSettingsStore, useSquadStore } from '../../state/hooks';
@@ -8,7 +8,7 @@ import { FormBadge } from './FormBadge';
 import { useSeasonResults } from './useSeasonResults';
 
 /** The season in one line, which opens Season. It renders nothing for a user without a team. */
-export function SeasonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactElement | null {
+export function SeasonCard(): ReactElement | null {
   const navigation = useNavigation();
   const { isNarrow } = useWindowLayout();
   const { teamName, players } = useSquadStore(state => state.record);
@@ -20,10 +20,8 @@ export function SeasonCard({ style }: { style?: StyleProp<ViewStyle> }): ReactEl
 
   return (
     <PressableCard
-      label={`Season: ${won} won, ${drawn} drawn, ${lost} lost`}
       background="scorePanel"
       testID="season-card"
-      style={style}
       contentStyle={styles.card}
       onPress={() => navigation.navigate('Season')}
     >

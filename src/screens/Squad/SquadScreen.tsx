@@ -15,7 +15,7 @@ import {
   useIsKeyboardVisible,
   useWindowLayout,
 } from '../../design-system';
-import { describePlayer, sortPlayers } from '../../domain/squad/players';
+import { formatPlayer, sortPlayers } from '../../domain/squad/players';
 import { MAX_PLAYER_COUNT, type Player } from '../../domain/squad/schema';
 import { useSquadStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
@@ -82,7 +82,7 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
                 key={player.id}
                 rowId={player.id}
                 swipeState={swipeState}
-                label={describePlayer(player)}
+                label={formatPlayer(player)}
                 testID="player-row"
                 onPress={() => setEditedPlayer(player)}
                 onDelete={() => requestRemoval(player)}

@@ -1,6 +1,6 @@
 import type { Scene } from '../helpers/scenes';
 import { openSeason } from '../helpers/squad';
-import { getByTestId, getControl, tapControl } from '../helpers/touch';
+import { getByTestId, getControl, tapControl, tapTestId } from '../helpers/touch';
 
 function createPlayersScene(name: string, query: string): Scene {
   return {
@@ -24,7 +24,7 @@ export const scenes: Scene[] = [
     query: 'sample=season',
     async open(page) {
       await openSeason(page);
-      await tapControl(page, 'Set a start date');
+      await tapTestId(page, 'season-start');
       await getControl(page, 'Season start').fill('2099-01-01');
       await tapControl(page, 'Done');
     },
