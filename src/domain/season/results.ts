@@ -4,7 +4,7 @@ import { findSquadTeam } from '../squad/findSquadTeam';
 import type { Squad } from '../squad/schema';
 import { createSearchKey } from '../text/text';
 
-export const FORM_LENGTH = 5;
+const FORM_LENGTH = 5;
 
 export type Outcome = 'won' | 'drawn' | 'lost';
 

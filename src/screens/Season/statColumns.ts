@@ -7,7 +7,7 @@ import type { PlayerStats, StatName } from '../../domain/season/playerStats';
 const MIN_INLINE_WINDOW_WIDTH = 360;
 const MIN_WIDE_WINDOW_WIDTH = 600;
 
-export interface StatColumn {
+interface StatColumn {
   statName: StatName;
   heading: string;
   unit: string;

@@ -42,14 +42,14 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
         icon={isNarrow ? undefined : 'paste'}
         variant="secondary"
         testID="squad-import"
-        style={styles.fill}
+        style={!hasSideActions && styles.fill}
         onPress={() => navigation.navigate('SquadImport')}
       />
       <Button
         label="Add player"
         icon={isNarrow ? undefined : 'addPlayer'}
         isDisabled={isFull}
-        style={styles.fill}
+        style={!hasSideActions && styles.fill}
         onPress={() => setIsAdding(true)}
       />
     </View>
