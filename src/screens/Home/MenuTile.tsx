@@ -44,12 +44,7 @@ export function MenuTile({
         <Icon name={icon} size={isTablet ? 40 : 28} color={color} />
       </View>
       <View>
-        <Text
-          variant={isNarrow ? 'heading' : 'title'}
-          color={color}
-          numberOfLines={1}
-          adjustsFontSizeToFit
-        >
+        <Text variant={isNarrow ? 'heading' : 'title'} color={color}>
           {title}
         </Text>
         <Text variant="caption" color={isHighlighted ? 'onHighlight' : 'textSubdued'}>
