@@ -14,9 +14,22 @@ const FULL_WIDTH_ASCII_PATTERN = /[\uff01-\uff5e]/g;
 const CHAT_PREFIX_PATTERN =
   /^(?:\[[^\]\n]*\d:\d\d[^\]\n]*\]|[\d/.]+,? \d\d?:\d\d(?: ?[ap]m)? -) [^:\n]+:/gim;
 
-/** Returns text with one spelling of line breaks, spaces, digits and list punctuation. */
+/** How a spreadsheet can format the number 7: "7.00E+00", "7.0" and "7,0". */
+const SCIENTIFIC_NUMBER_PATTERN = /\b\d(?:[.,]\d+)?e[+-]\d\d?\b/gi;
+const POINT_ZERO_PATTERN = /(\d)\.0+(?![./:-]?\d)/g;
+/** Requires a boundary other than a comma on both sides, because "Zoë,7,0" has three cells. */
+const COMMA_ZERO_PATTERN = /((?:^|[\s;|("#])\d+),0+(?=$|[\s;|)"])/g;
+
+function simplifyNumbers(text: string): string {
+  return text
+    .replace(SCIENTIFIC_NUMBER_PATTERN, number => String(Number(number.replace(',', '.'))))
+    .replace(POINT_ZERO_PATTERN, '$1')
+    .replace(COMMA_ZERO_PATTERN, '$1');
+}
+
+/** Returns text with one spelling of line breaks, spaces, numbers and list punctuation. */
 export function cleanText(text: string): string {
-  return convertToAsciiDigits(text.normalize('NFC'))
+  const plainText = convertToAsciiDigits(text.normalize('NFC'))
     .replace(INVISIBLE_PATTERN, '')
     .replace(EMOJI_MODIFIER_PATTERN, '')
     .replace(/🔟/g, '10')
@@ -27,4 +40,5 @@ export function cleanText(text: string): string {
     .replace(FULL_WIDTH_ASCII_PATTERN, character => character.normalize('NFKC'))
     .replace(/[、،]/g, ',')
     .replace(CHAT_PREFIX_PATTERN, '');
+  return simplifyNumbers(plainText);
 }

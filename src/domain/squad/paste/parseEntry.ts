@@ -26,9 +26,9 @@ export function hasLetter(text: string): boolean {
   return LETTER_PATTERN.test(text);
 }
 
-/** Returns the number that is the whole of cell ("#7" and "7.0" give "7"), or null. */
+/** Returns the number that is the whole of cell ("#7" gives "7"), or null. */
 export function findCellNumber(cell: string): string | null {
-  return NUMBER_CELL_PATTERN.exec(cell)?.[1]?.replace(/[.,]0+$/, '') ?? null;
+  return NUMBER_CELL_PATTERN.exec(cell)?.[1] ?? null;
 }
 
 /** Removes bullets, emoji, quotes and punctuation from both ends of text. */

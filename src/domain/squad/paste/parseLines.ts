@@ -9,6 +9,8 @@ const MAX_NAME_WORD_COUNT = 7;
 const DATE_TIME_OR_LINK_PATTERN =
   /\d:\d\d|\b\d\d?(?:\.\d\d)? ?[ap]m\b|\d[/.-]\d\d?[/.-]\d|\d\/\d|\b20\d\d\b|\d(?:st|nd|rd|th)\b|:\/\//i;
 const WEEKDAY_LINE_PATTERN = /^(?:mon|tues|wednes|thurs|fri|satur|sun)day(?:$|\W+\d)/i;
+/** Matched in upper case only, because "Ko" is a name. */
+const KICK_OFF_PATTERN = /^K\.?O\.? \d/;
 const LABELLED_LINE_PATTERN = /^([^:\d]+(?:\(\d+\)|\bU?\d+s?)?) ?:(.+)$/;
 /** Splits at list punctuation and at "and", except inside brackets. */
 const ENTRY_SEPARATOR_PATTERN = /(?:[,;|\t•·]| \/ | and | & )(?![^(]{0,40}\))/;
@@ -19,6 +21,7 @@ export function isNote(text: string): boolean {
   return (
     /[:!?]_?$/.test(text) ||
     DATE_TIME_OR_LINK_PATTERN.test(text) ||
+    KICK_OFF_PATTERN.test(text) ||
     WEEKDAY_LINE_PATTERN.test(trimDecoration(text)) ||
     name.includes(':') ||
     name.split(' ').length > MAX_NAME_WORD_COUNT ||

@@ -176,6 +176,40 @@ describe('tables', () => {
   });
 });
 
+describe.each([
+  ['7.0', '10.0', '1.0'],
+  ['7,00', '10,00', '1,00'],
+  ['7.00E+00', '1.00E+01', '1.00E+00'],
+  ['7,00E+00', '1,00E+01', '1,00E+00'],
+  ['7e+00', '1e+01', '1e+00'],
+])('shirt numbers formatted as %s', (seven, ten, one) => {
+  it.each([' ', '\t', ';', ', '])('are parsed before the delimiter %j', delimiter => {
+    const text = `${seven}|Zoë Martin\n${ten}|Ana de la Cruz\n${one}|Kai O'Neil`;
+
+    expect(parsePlayers(text.replaceAll('|', delimiter))).toEqual(EXPECTED_PLAYERS);
+  });
+
+  it.each([' ', '\t', ';', ', '])('are parsed after the delimiter %j', delimiter => {
+    const text = `Zoë Martin|${seven}\nAna de la Cruz|${ten}\nKai O'Neil|${one}`;
+
+    expect(parsePlayers(text.replaceAll('|', delimiter))).toEqual(EXPECTED_PLAYERS);
+  });
+});
+
+describe('other decimal-like text', () => {
+  it('keeps a fraction for the preview to mark', () => {
+    expect(parsePlayers('7.05 Zoë')).toEqual(['7.05|Zoë']);
+  });
+
+  it('keeps a zero cell apart from the cell before it', () => {
+    expect(parsePlayers('Name,No,Goals,Age\nZoë,7,0,9')).toEqual(['7|Zoë']);
+  });
+
+  it('does not take a kick-off time for a player', () => {
+    expect(parsePlayers('KO 10.00\n7 Zoë')).toEqual(['7|Zoë']);
+  });
+});
+
 describe('names', () => {
   it.each([
     'Sam B.',
