@@ -4,7 +4,14 @@ import { createLineupFixture } from '../fixtures/lineup';
 import { createGoalFixture } from '../fixtures/matchEvents';
 import { createMatchFixture, createSquadFixture } from '../fixtures/records';
 import { openHistory } from '../helpers/history';
-import { advanceTime, enterText, launchApp, pressControl, pressTestId } from '../helpers/launchApp';
+import {
+  advanceTime,
+  enterText,
+  launchApp,
+  pressControl,
+  pressTestId,
+  relaunchApp,
+} from '../helpers/launchApp';
 
 /** A 1–0 win of 50 minutes on 2 January 2027, in which Ruby scored. */
 const WON_MATCH = createMatchFixture({
@@ -119,6 +126,50 @@ describe('Season', () => {
     await pressControl('Count all matches');
 
     expect(screen.getByLabelText('Played 1')).toBeOnTheScreen();
+  });
+});
+
+describe('a renamed team', () => {
+  /** Renames Lions, who have one match without a line-up, through each of typedNames. */
+  async function renameTeam(...typedNames: string[]) {
+    const services = await launchWithSeason({ matches: [{ ...WON_MATCH, lineup: null }] });
+    await pressControl('Squad');
+    for (const name of typedNames) {
+      await enterText('Team name', name);
+    }
+    await pressControl('Back');
+    await advanceTime(500);
+    return services;
+  }
+
+  it('keeps its matches without a line-up after a relaunch', async () => {
+    await relaunchApp(await renameTeam('', 'Lions U10'));
+
+    await openSeason();
+
+    expect(screen.getByLabelText('Won 1')).toBeOnTheScreen();
+  });
+
+  it('stores no partial name as a former name', async () => {
+    const { store } = await renameTeam('Lion', '', 'Tigers', 'Tigers U10');
+
+    expect(store.readRecord('squad').formerTeamNames).toEqual(['Lions']);
+  });
+
+  it('stores no former name if the name is typed again', async () => {
+    const { store } = await renameTeam('', 'LIONS');
+
+    expect(store.readRecord('squad').formerTeamNames).toBeUndefined();
+  });
+
+  it('excludes the matches of its former name on request', async () => {
+    await renameTeam('Rovers');
+    await openSeason();
+
+    await pressControl(/^Includes matches as Lions/);
+    await pressTestId('dialog-confirm');
+
+    expect(screen.getByRole('heading', { name: 'No results yet' })).toBeOnTheScreen();
   });
 });
 

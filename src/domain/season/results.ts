@@ -1,7 +1,8 @@
+import { getTeamName } from '../match/match';
 import type { Match } from '../match/schema';
 import type { Team } from '../shared/schema';
 import { findSquadTeam } from '../squad/findSquadTeam';
-import type { Squad } from '../squad/schema';
+import type { TeamNames } from '../squad/teamNames';
 import { createSearchKey } from '../text/text';
 
 const FORM_LENGTH = 5;
@@ -56,19 +57,30 @@ function createResult(match: Match, team: Team): SquadResult {
 /** Returns the squad's finished matches from startsAt on (all if it is null), oldest first. */
 export function getSeasonResults(
   matches: Match[],
-  squad: Pick<Squad, 'teamName'>,
+  teamNames: TeamNames,
   startsAt: string | null,
 ): SquadResult[] {
   const getSearchKey = createSearchKeyCache();
   const results: SquadResult[] = [];
   for (const match of matches) {
     const isInSeason = match.status === 'finished' && match.playedAt >= (startsAt ?? '');
-    const team = isInSeason ? findSquadTeam(match, squad, getSearchKey) : null;
+    const team = isInSeason ? findSquadTeam(match, teamNames, getSearchKey) : null;
     if (team !== null) {
       results.push(createResult(match, team));
     }
   }
   return results.sort((first, second) => (first.match.playedAt < second.match.playedAt ? -1 : 1));
+}
+
+/** Returns the elements of formerTeamNames without which some of results would not count. */
+export function findFormerNamesInUse(results: SquadResult[], formerTeamNames: string[]): string[] {
+  const sideNames = new Set(
+    results
+      .filter(({ match }) => match.lineup === null)
+      .map(({ match, team }) => getTeamName(match, team)),
+  );
+  const sideKeys = Array.from(sideNames, createSearchKey);
+  return formerTeamNames.filter(name => sideKeys.includes(createSearchKey(name)));
 }
 
 /** Sums results, which must be ordered oldest first. */

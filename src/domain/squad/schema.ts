@@ -5,6 +5,7 @@ import {
   playerNameSchema,
   shirtNumberSchema,
   TEAM_NAME_MAX_LENGTH,
+  teamNameSchema,
   timestampSchema,
 } from '../shared/schema';
 import { formatTimestamp } from '../shared/timestamp';
@@ -20,6 +21,8 @@ export const playerSchema = v.object({
 export const squadSchema = v.object({
   /** Empty until the user names the team. */
   teamName: createTextSchema(0, TEAM_NAME_MAX_LENGTH),
+  /** Latest first. A match under one of these names still belongs to the squad. */
+  formerTeamNames: v.optional(v.array(teamNameSchema)),
   players: v.pipe(v.array(playerSchema), v.maxLength(MAX_PLAYER_COUNT)),
   updatedAt: timestampSchema,
 });

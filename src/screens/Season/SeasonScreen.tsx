@@ -13,6 +13,7 @@ import {
 import { getSeasonRecord } from '../../domain/season/results';
 import { useLaunchStore, useSquadStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
+import { FormerNamesRow } from './FormerNamesRow';
 import { PlayerSection } from './PlayerSection';
 import { RecentForm } from './RecentForm';
 import { RecordPanel } from './RecordPanel';
@@ -72,6 +73,7 @@ export function SeasonScreen({ navigation }: ScreenProps<'Season'>): ReactElemen
         <View style={[styles.stack, hasTwoColumns && styles.column]}>
           <RecordPanel teamName={teamName || 'Your team'} record={record} />
           <SeasonStartRow />
+          <FormerNamesRow results={results} />
         </View>
         <View style={hasTwoColumns && styles.column}>
           <RecentForm

@@ -5,10 +5,10 @@ import { useMatchStore, useSettingsStore, useSquadStore } from '../../state/hook
 /** Returns the squad's results since the start of the season, oldest first. */
 export function useSeasonResults(): SquadResult[] {
   const matchesById = useMatchStore(state => state.matchesById);
-  const teamName = useSquadStore(state => state.record.teamName);
+  const { teamName, formerTeamNames } = useSquadStore(state => state.record);
   const startsAt = useSettingsStore(state => state.record.seasonStartsAt);
   return useMemo(
-    () => getSeasonResults([...matchesById.values()], { teamName }, startsAt),
-    [matchesById, teamName, startsAt],
+    () => getSeasonResults([...matchesById.values()], { teamName, formerTeamNames }, startsAt),
+    [matchesById, teamName, formerTeamNames, startsAt],
   );
 }

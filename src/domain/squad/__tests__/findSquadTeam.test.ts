@@ -15,6 +15,18 @@ describe('findSquadTeam', () => {
     expect(findSquadTeam(match, { teamName: 'Atlético Sur' })).toBe('away');
   });
 
+  it('matches a former team name', () => {
+    const teamNames = { teamName: 'Lions U10', formerTeamNames: ['Lions'] };
+
+    expect(findSquadTeam(createMatchFixture(), teamNames)).toBe('home');
+  });
+
+  it('prefers the current team name to a former one', () => {
+    const teamNames = { teamName: 'Tigers', formerTeamNames: ['Lions'] };
+
+    expect(findSquadTeam(createMatchFixture(), teamNames)).toBe('away');
+  });
+
   it('returns null for a match between other teams', () => {
     expect(findSquadTeam(createMatchFixture(), { teamName: 'Rovers' })).toBeNull();
   });
