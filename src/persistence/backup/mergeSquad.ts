@@ -1,5 +1,6 @@
 import { upsertPlayer } from '../../domain/squad/players';
 import { MAX_PLAYER_COUNT, type Player, type Squad } from '../../domain/squad/schema';
+import { createTeamNames, listTeamNames } from '../../domain/squad/teamNames';
 
 export interface SquadMerge {
   squad: Squad;
@@ -14,7 +15,8 @@ export interface SquadMerge {
 
 /**
  * Merges players by id and removes none. A player has no updatedAt, so the newer squad decides
- * the team name and the details of each player that both squads have.
+ * the team name and the details of each player that both squads have. The other squad's team name
+ * becomes a former name.
  */
 export function mergeSquad(deviceSquad: Squad, backupSquad: Squad): SquadMerge {
   const isBackupNewer = backupSquad.updatedAt > deviceSquad.updatedAt;
@@ -44,8 +46,9 @@ export function mergeSquad(deviceSquad: Squad, backupSquad: Squad): SquadMerge {
     return devicePlayer && (devicePlayer.name !== name || devicePlayer.number !== number);
   });
   const teamName = newerSquad.teamName || olderSquad.teamName;
+  const teamNames = createTeamNames(teamName, [deviceSquad, backupSquad].flatMap(listTeamNames));
   return {
-    squad: { teamName, players, updatedAt: newerSquad.updatedAt },
+    squad: { ...teamNames, players, updatedAt: newerSquad.updatedAt },
     addedCount: players.length - deviceSquad.players.length,
     updatedCount: updatedPlayers.length,
     isTeamNameChanged: teamName !== deviceSquad.teamName,

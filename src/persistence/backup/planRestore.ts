@@ -2,8 +2,11 @@ import { isUnfinished } from '../../domain/match/match';
 import type { Match } from '../../domain/match/schema';
 import type { Settings } from '../../domain/settings/schema';
 import type { Squad } from '../../domain/squad/schema';
+import { listTeamNames } from '../../domain/squad/teamNames';
 import type { Draft, Tactic } from '../../domain/tactic/schema';
+import { adoptPlayerIds } from './adoptPlayerIds';
 import type { Backup } from './format';
+import { mergeSettings } from './mergeSettings';
 import { mergeSquad, type SquadMerge } from './mergeSquad';
 
 export interface DeviceRecords {
@@ -78,17 +81,20 @@ function planSquad(
     return { squad: null, players: null };
   }
   const { squad, ...players } = mergeSquad(deviceSquad, backupSquad);
-  const isChanged = players.addedCount + players.updatedCount > 0 || players.isTeamNameChanged;
+  const hasNewTeamName = listTeamNames(squad).length > listTeamNames(deviceSquad).length;
+  const isChanged =
+    players.addedCount + players.updatedCount > 0 || players.isTeamNameChanged || hasNewTeamName;
   return { squad: isChanged ? squad : null, players };
 }
 
 /** Merges by id. The record with the later updatedAt wins, and a tie keeps the device's. */
-export function planRestore(device: DeviceRecords, backup: Backup): RestorePlan {
+export function planRestore(device: DeviceRecords, fileContent: Backup): RestorePlan {
+  const backup = adoptPlayerIds(fileContent, device.squad.players);
   const matches = mergeCollection(device.matchesById, backup.matches);
   return {
     tactics: mergeCollection(device.tacticsById, backup.tactics),
     matches,
-    settings: backup.settings && isNewer(backup.settings, device.settings) ? backup.settings : null,
+    settings: backup.settings && mergeSettings(device.settings, backup.settings),
     ...planSquad(device.squad, backup.squad),
     draft: selectDraft(device, backup),
     supersededMatch: findSupersededMatch(device, matches.records),

@@ -1,4 +1,5 @@
 import { createSearchKey } from '../../text/text';
+import { pairByName } from '../pairByName';
 import { parsePlayerForm, type PlayerDetails } from '../playerForm';
 import { upsertPlayer } from '../players';
 import { MAX_PLAYER_COUNT, type Player } from '../schema';
@@ -20,30 +21,6 @@ function getRowKey({ name, number }: ImportRow): string {
   return `${Number(number)} ${createSearchKey(name)}`;
 }
 
-/**
- * Returns for each row the squad player that it names, if any. Equal name and number pair first,
- * so that two players with one name keep their identities.
- */
-function pairRowsWithPlayers(rows: ImportRow[], players: Player[]): Map<ImportRow, Player> {
-  const pairs = new Map<ImportRow, Player>();
-  const unpairedKeys = new Map(players.map(player => [player, createSearchKey(player.name)]));
-  for (const isNumberRequired of [true, false]) {
-    for (const row of rows.filter(candidate => !pairs.has(candidate))) {
-      const rowNameKey = createSearchKey(row.name);
-      const player = players.find(
-        candidate =>
-          unpairedKeys.get(candidate) === rowNameKey &&
-          (!isNumberRequired || (candidate.number ?? 0) === Number(row.number)),
-      );
-      if (player !== undefined) {
-        pairs.set(row, player);
-        unpairedKeys.delete(player);
-      }
-    }
-  }
-  return pairs;
-}
-
 function isRenumbered(row: ImportRow, player: Player): boolean {
   return row.number !== '' && Number(row.number) !== player.number;
 }
@@ -55,7 +32,7 @@ export function reviewImport(rows: ImportRow[], players: Player[]): RowReview[] 
   const distinctRows = includedRows.filter(
     (row, index) => rowKeys.indexOf(getRowKey(row)) === index,
   );
-  const pairs = pairRowsWithPlayers(distinctRows, players);
+  const pairs = pairByName(distinctRows, players);
   // A renumbered player releases the old number, so that a list can swap two numbers.
   const renumberedPlayers = [...pairs]
     .filter(([row, player]) => isRenumbered(row, player))

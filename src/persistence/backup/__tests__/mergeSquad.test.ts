@@ -72,6 +72,12 @@ it('never replaces a team name with an empty one', () => {
   expect(squad.teamName).toBe('Lions');
 });
 
+it('keeps the team name of the older squad as a former name', () => {
+  const { squad } = mergeSquad(createSquad(NEWER, [], 'Lions U10'), createSquad(OLDER, []));
+
+  expect(squad).toMatchObject({ teamName: 'Lions U10', formerTeamNames: ['Lions'] });
+});
+
 describe('for any two squads', () => {
   const indexesArbitrary = fc.shuffledSubarray(Array.from(Array(60).keys()), { maxLength: 40 });
   const squadArbitrary = fc

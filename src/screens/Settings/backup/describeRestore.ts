@@ -36,7 +36,7 @@ function describeSettings(backup: Backup, plan: RestorePlan): string {
   if (!backup.settings) {
     return '';
   }
-  return plan.settings ? 'From the file' : 'Yours are kept';
+  return plan.settings ? 'Updated' : 'No change';
 }
 
 /** Returns what plan does with each kind of record that backup holds. */
