@@ -74,6 +74,16 @@ describe('History', () => {
 
     expect((await getBox(getControl(page, /, Live$/))).y).toBeGreaterThan(200);
   });
+
+  it('keeps the search field focused while the list returns to its start', async () => {
+    const page = await openMatches('large');
+    await scrollDown(page);
+
+    await tapControl(page, 'Search teams');
+    await page.keyboard.type('Oak', { delay: 200 });
+
+    expect(await getControl(page, 'Search teams').inputValue()).toBe('Oak');
+  });
 });
 
 describe('result card', () => {

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
 import type { SwipeState } from '../../components/SwipeableRow';
 
 /** Its default would keep a newly saved record above the visible area. */
@@ -28,15 +29,20 @@ export function RecordList<Item>({
     listRef.current?.scrollToOffset({ offset: 0, animated: false, skipFirstItemOffset: true });
   }, [query]);
 
+  /** Only a drag does this: the return to the start must leave the search field focused. */
+  function dismissKeyboardAndRow(): void {
+    Keyboard.dismiss();
+    swipeState.setOpenRowId(null);
+  }
+
   return (
     <FlashList
       ref={listRef}
       testID="history-list"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       scrollEnabled={!swipeState.isSwiping}
-      onScrollBeginDrag={() => swipeState.setOpenRowId(null)}
+      onScrollBeginDrag={dismissKeyboardAndRow}
       {...listProps}
     />
   );
