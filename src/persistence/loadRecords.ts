@@ -19,8 +19,8 @@ import {
 } from './recordTypes';
 import { isBackupKey, type RejectedRecord } from './rejectedRecords';
 
-/** Small enough that decoding one batch does not delay a touch. */
-const READ_BATCH_SIZE = 50;
+/** Small enough that decoding one batch without a JIT compiler does not delay a touch. */
+const READ_BATCH_SIZE = 20;
 
 /** What Home needs. Its size does not depend on the size of the history. */
 export interface LaunchRecords {

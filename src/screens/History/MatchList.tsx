@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSwipeState } from '../../components/SwipeableRow';
 import { SectionLabel, spacing } from '../../design-system';
@@ -45,7 +45,8 @@ function getItemType(item: ListItem): string {
 }
 
 export function MatchList({ query, onClearQuery }: SegmentListProps): ReactElement {
-  const matchesById = useMatchStore(state => state.matchesById);
+  // The list stays mounted under Match Day, where a goal must show before the list is sorted again.
+  const matchesById = useDeferredValue(useMatchStore(state => state.matchesById));
   const sortedMatches = useMemo(() => sortMatches([...matchesById.values()]), [matchesById]);
   const items = useMemo(
     () => createListItems(groupMatchesByMonth(searchMatches(sortedMatches, query))),
