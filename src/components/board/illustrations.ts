@@ -1,4 +1,4 @@
-import { strokeColors } from '../../design-system';
+import { strokeColors } from '../../design-system/tokens/colors';
 import type { LineType, PitchPoint, Step, Stroke, Token } from '../../domain/board/schema';
 import { convertToPitchPoint } from '../../domain/geometry/vector';
 import type { Team } from '../../domain/shared/schema';

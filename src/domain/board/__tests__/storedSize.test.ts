@@ -1,4 +1,5 @@
 import { createTacticFixture } from '../../../../test/fixtures/records';
+import { createSineCurve } from '../../../../test/fixtures/sineCurve';
 import { createProjection } from '../../geometry/projection';
 import { simplifyStroke } from '../../geometry/simplifyStroke';
 import { createBoard } from '../createBoard';
@@ -7,21 +8,6 @@ import { addAwayTeam } from '../teams';
 
 /** The pitch is 340 by 525 points. */
 const PROJECTION = createProjection({ width: 372, height: Infinity }, 'portrait');
-
-/** Returns a 60-point sine curve about 170 points long, placed and turned by strokeIndex. */
-function createSineCurve(strokeIndex) {
-  const centreY = 0.3 + 0.4 * ((strokeIndex * 0.7549) % 1);
-  const centreX = 0.8 - 0.6 * ((strokeIndex * 0.5698) % 1);
-  const [cosine, sine] = [Math.cos(strokeIndex * 2.4), Math.sin(strokeIndex * 2.4)];
-  return Array.from({ length: 60 }, (_, index) => {
-    const along = 150 * (index / 59 - 0.5);
-    const across = 14 * Math.sin((index / 59) * 8 + strokeIndex);
-    return {
-      x: centreX - (along * sine + across * cosine) / 525,
-      y: centreY + (along * cosine - across * sine) / 340,
-    };
-  });
-}
 
 it('stores 22 tokens and 30 curved strokes in under 12.8 kB', () => {
   let board = addAwayTeam(createBoard('4-4-2'), 0);
