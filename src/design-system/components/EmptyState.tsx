@@ -71,5 +71,5 @@ const styles = StyleSheet.create({
   iconCard: { marginBottom: spacing.xs, transform: [{ rotate: '-4deg' }] },
   iconCardContent: { flexGrow: 0, padding: spacing.lg },
   texts: { width: '100%', maxWidth: 400, gap: spacing.sm },
-  actions: { minWidth: 220, maxWidth: '100%', gap: spacing.md },
+  actions: { width: '100%', maxWidth: 280, gap: spacing.md },
 });
