@@ -17,10 +17,8 @@ import { TacticDetailScreen } from '../screens/TacticDetail/TacticDetailScreen';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
-/** iOS 26 swipes back from anywhere, which would take over a row's swipe. */
-const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
 /** A swipe back would cancel a stroke that starts at the left edge. */
-const NO_SWIPE_BACK = { gestureEnabled: false, fullScreenGestureEnabled: false };
+const NO_SWIPE_BACK = { gestureEnabled: false };
 
 function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
   return <OverlayHost>{children}</OverlayHost>;
@@ -36,7 +34,12 @@ export function RootNavigator(): ReactElement {
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
         screenLayout={renderScreenLayout}
-        screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'default' }}
+        screenOptions={{
+          headerShown: false,
+          // iOS 26 swipes back from anywhere, also across a swipeable row or an open sheet.
+          fullScreenGestureEnabled: false,
+          animation: isMotionReduced ? 'none' : 'default',
+        }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="Board" component={BoardScreen} options={NO_SWIPE_BACK} />
@@ -44,9 +47,9 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="MatchDay" component={MatchDayScreen} />
         <Stack.Screen name="MatchDetail" component={MatchDetailScreen} />
         <Stack.Screen name="Lineup" component={LineupScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} options={EDGE_SWIPE_ONLY} />
+        <Stack.Screen name="History" component={HistoryScreen} />
         <Stack.Screen name="Season" component={SeasonScreen} />
-        <Stack.Screen name="Squad" component={SquadScreen} options={EDGE_SWIPE_ONLY} />
+        <Stack.Screen name="Squad" component={SquadScreen} />
         <Stack.Screen name="SquadImport" component={SquadImportScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, View } from 'react-native';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { Animated, Keyboard, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useEntranceProgress } from '../hooks/useEntranceProgress';
@@ -28,6 +28,8 @@ interface SheetProps {
 
 /** A bottom sheet that is open while it is mounted. It can be rendered anywhere in a screen. */
 export function Sheet(props: SheetProps): ReactElement {
+  // KeyboardAvoidingView does not avoid a keyboard that was open before it mounted.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay>
       <SheetPanel {...props} />
@@ -67,7 +69,14 @@ function SheetPanel({
   return (
     <KeyboardAvoidingView
       behavior="padding"
-      style={[styles.container, { paddingTop: insets.top + spacing.sm }]}
+      style={[
+        styles.container,
+        {
+          paddingTop: insets.top + spacing.sm,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
       onAccessibilityEscape={requestClose}
     >
       <Scrim opacity={progress} onDismiss={requestClose} />
