@@ -16,7 +16,7 @@ export interface RotationEntry {
  * The players of a line-up in display order. The order holds until the next substitution, because
  * the clock adds the same time to everybody on the pitch and none to the others.
  */
-export interface Rotation {
+interface Rotation {
   /** Most minutes first. */
   onPitch: RotationEntry[];
   /** Fewest minutes first, so the first player is next on. */

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { durationMsSchema, idSchema, teamSchema } from '../shared/schema';
 import { playerSchema } from '../squad/schema';
 
-export const substitutionSchema = v.object({
+const substitutionSchema = v.object({
   /** The match's elapsed time at the substitution. */
   elapsedMs: durationMsSchema,
   /** Null if the incoming player fills an empty position. */

@@ -62,13 +62,27 @@ export function applyTeamSheet(
   return { ...lineup, withdrawnIds };
 }
 
-/** Sets the line-up of match. If its side still has the built-in name, it takes teamName. */
+const BUILT_IN_NAMES: Record<Team, string> = {
+  home: DEFAULT_SETTINGS.defaultHomeName,
+  away: DEFAULT_SETTINGS.defaultAwayName,
+};
+
+/**
+ * Sets the line-up of match. If its side still has a built-in name, it takes teamName. If the
+ * line-up changes sides, the side that it leaves gives up teamName.
+ */
 export function setLineup(match: Match, lineup: Lineup, teamName: string): Match {
-  const { defaultHomeName, defaultAwayName } = DEFAULT_SETTINGS;
-  const isUnnamed = [defaultHomeName, defaultAwayName].includes(getTeamName(match, lineup.team));
-  const isNameFree = getTeamName(match, getOpposingTeam(lineup.team)) !== teamName;
-  const canRename = isUnnamed && isNameFree && teamName !== '';
-  return { ...(canRename ? setTeamName(match, lineup.team, teamName) : match), lineup };
+  const otherTeam = getOpposingTeam(lineup.team);
+  const isUnnamed = Object.values(BUILT_IN_NAMES).includes(getTeamName(match, lineup.team));
+  const isNameTaken = getTeamName(match, otherTeam) === teamName;
+  const hasChangedSides = match.lineup?.team === otherTeam;
+  if (!isUnnamed || teamName === '' || (isNameTaken && !hasChangedSides)) {
+    return { ...match, lineup };
+  }
+  const releasedMatch = isNameTaken
+    ? setTeamName(match, otherTeam, BUILT_IN_NAMES[otherTeam])
+    : match;
+  return { ...setTeamName(releasedMatch, lineup.team, teamName), lineup };
 }
 
 /** Adds a squad player who arrives during the match to the bench. */

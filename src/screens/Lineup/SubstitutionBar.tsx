@@ -1,5 +1,5 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import {
   Chip,
   createThemedStyles,
@@ -9,6 +9,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useAnnouncement,
   useWindowLayout,
 } from '../../design-system';
 import type { Lineup } from '../../domain/lineup/schema';
@@ -47,7 +48,7 @@ export function SubstitutionBar({
   const canUndo = selection === null && lineup.substitutions.length > 0;
   const isWithdrawn = lineup.withdrawnIds?.some(id => id === selection?.player.id) ?? false;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(message), [message]);
+  useAnnouncement(message);
 
   return (
     <View style={[styles.container, isLandscape && styles.landscapeContainer]}>
@@ -104,7 +105,8 @@ export function SubstitutionBar({
 
 const useStyles = createThemedStyles(colors => ({
   container: { gap: spacing.sm },
-  landscapeContainer: { flexDirection: 'row-reverse', alignItems: 'center' },
+  // The options are on the left, so that a double tap on one cannot reach Undo.
+  landscapeContainer: { flexDirection: 'row', alignItems: 'center' },
   options: {
     flexDirection: 'row',
     flexWrap: 'wrap',

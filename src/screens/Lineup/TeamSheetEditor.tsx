@@ -43,6 +43,7 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
   const teamSheet = useTeamSheet(match, squad);
   const { team, entries, hasChanges } = teamSheet;
   const hasLineup = match.lineup !== null;
+  const hasKickedOff = match.status === 'live' || match.elapsedMs > 0;
   const presentCount = entries.filter(({ attendance }) => attendance !== 'absent').length;
   const starterCount = entries.filter(({ attendance }) => attendance === 'starter').length;
 
@@ -141,9 +142,11 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
             />
           ))}
         </ListGroup>
-        <Text variant="caption" color="textSubdued">
-          Starters count from kick-off, even if the clock is already running.
-        </Text>
+        {hasKickedOff && (
+          <Text variant="caption" color="textSubdued">
+            Starters’ minutes count from kick-off.
+          </Text>
+        )}
       </View>
       <ListGroup>
         <ListRow label="Edit squad" icon="squad" onPress={() => navigation.navigate('Squad')} />

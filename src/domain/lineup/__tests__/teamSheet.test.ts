@@ -63,6 +63,22 @@ describe('setLineup', () => {
     expect(setLineup(match, createLineupFixture(), 'Lions').homeName).toBe('Lions');
   });
 
+  it('moves the team name when the line-up changes sides', () => {
+    const match = createMatchFixture({ awayName: 'Away', lineup: createLineupFixture() });
+
+    const correctedMatch = setLineup(match, createLineupFixture({ team: 'away' }), 'Lions');
+
+    expect(correctedMatch).toMatchObject({ homeName: 'Home', awayName: 'Lions' });
+  });
+
+  it('does not give the team name to both sides', () => {
+    const match = createMatchFixture({ awayName: 'Away' });
+
+    const namedMatch = setLineup(match, createLineupFixture({ team: 'away' }), 'Lions');
+
+    expect(namedMatch).toMatchObject({ homeName: 'Lions', awayName: 'Away' });
+  });
+
   it('keeps a name that the user typed', () => {
     const match = createMatchFixture({ homeName: 'Lions B' });
 
