@@ -49,15 +49,20 @@ export function PlayerStatsRow({
       </View>
       <View style={styles.values}>
         {STAT_COLUMNS.map(column => (
-          <Text
-            key={column.statName}
-            variant="number"
-            color={column.statName === sortedStatName ? 'text' : 'textSubdued'}
-            align="center"
-            style={[layout.getColumnStyle(column), { fontSize: valueFontSize }]}
-          >
-            {getDisplayedValue(stats, column.statName)}
-          </Text>
+          <View key={column.statName} style={[styles.value, layout.getColumnStyle(column)]}>
+            <Text
+              variant="number"
+              color={column.statName === sortedStatName ? 'text' : 'textSubdued'}
+              style={{ fontSize: valueFontSize }}
+            >
+              {getDisplayedValue(stats, column.statName)}
+            </Text>
+            {layout.isStacked && (
+              <Text variant="caption" color="textSubdued" maxFontSizeMultiplier={1.3}>
+                {column.heading}
+              </Text>
+            )}
+          </View>
         ))}
       </View>
     </View>
@@ -71,4 +76,5 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   name: { fontSize: 16 },
   values: { flexDirection: 'row' },
+  value: { alignItems: 'center' },
 });

@@ -11,7 +11,7 @@ import {
   useWindowLayout,
 } from '../../design-system';
 import { getSeasonRecord } from '../../domain/season/results';
-import { useLaunchStore, useSquadStore } from '../../state/hooks';
+import { useLaunchStore, useSettingsStore, useSquadStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { FormerNamesRow } from './FormerNamesRow';
 import { PlayerSection } from './PlayerSection';
@@ -20,10 +20,19 @@ import { RecordPanel } from './RecordPanel';
 import { SeasonStartRow } from './SeasonStartRow';
 import { useSeasonResults } from './useSeasonResults';
 
+function describeEmptySeason(teamName: string, hasStartDate: boolean): string {
+  if (teamName === '') {
+    return 'Name your team. Its finished matches then count towards the season.';
+  }
+  const matches = hasStartDate ? 'Finished matches from the start date on' : 'Finished matches';
+  return `${matches} count here if they have your line-up or one side is called ${teamName}.`;
+}
+
 export function SeasonScreen({ navigation }: ScreenProps<'Season'>): ReactElement {
   const { isLandscape, isTablet, isShort } = useWindowLayout();
   const isHistoryLoaded = useLaunchStore(state => state.isHistoryLoaded);
   const teamName = useSquadStore(state => state.record.teamName);
+  const hasStartDate = useSettingsStore(state => state.record.seasonStartsAt !== null);
   const results = useSeasonResults();
   const header = <Header title="Season" onBack={navigation.goBack} />;
 
@@ -42,11 +51,7 @@ export function SeasonScreen({ navigation }: ScreenProps<'Season'>): ReactElemen
         <EmptyState
           icon={isShort ? undefined : 'season'}
           title="No results yet"
-          message={
-            teamName === ''
-              ? 'Name your team. Its finished matches then count towards the season.'
-              : `A match counts once it is finished, if it has your line-up or one side is called ${teamName}.`
-          }
+          message={describeEmptySeason(teamName, hasStartDate)}
         >
           {teamName === '' && (
             <Button

@@ -1,4 +1,4 @@
-import type { TextStyle } from 'react-native';
+import type { ViewStyle } from 'react-native';
 import { useWindowLayout } from '../../design-system';
 import { getWholeMinutes } from '../../domain/lineup/getWholeMinutes';
 import type { PlayerStats, StatName } from '../../domain/season/playerStats';
@@ -22,9 +22,9 @@ export const STAT_COLUMNS: StatColumn[] = [
 ];
 
 export interface TableLayout {
-  /** True if a player's totals are on a line beneath the name. */
+  /** True if a player's totals are beneath the name, each with its heading. */
   isStacked: boolean;
-  getColumnStyle(column: StatColumn): Pick<TextStyle, 'width'>;
+  getColumnStyle(column: StatColumn): Pick<ViewStyle, 'width'>;
 }
 
 export function useTableLayout(): TableLayout {

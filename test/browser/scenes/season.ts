@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import type { Scene } from '../helpers/scenes';
 import { openSeason } from '../helpers/squad';
 import { getByTestId, getControl, tapControl, tapTestId } from '../helpers/touch';
@@ -14,11 +15,30 @@ function createPlayersScene(name: string, query: string): Scene {
   };
 }
 
+async function nameTeam(page: Page, teamName: string) {
+  await tapControl(page, 'Squad');
+  await getControl(page, 'Team name').fill(teamName);
+  await tapControl(page, 'Back');
+}
+
 export const scenes: Scene[] = [
   { name: 'record', query: 'sample=season', open: openSeason },
   { name: 'longest-names', query: 'sample=long', open: openSeason },
   createPlayersScene('players', 'sample=season'),
   createPlayersScene('players-longest-names', 'sample=long'),
+  {
+    name: 'renamed-team',
+    async open(page) {
+      await nameTeam(page, 'Home');
+      await tapTestId(page, 'open-match-day');
+      await tapTestId(page, 'home-score-increment');
+      await tapControl(page, 'Finish');
+      await tapTestId(page, 'dialog-confirm');
+      await tapControl(page, 'Back');
+      await nameTeam(page, 'Lions U10');
+      await openSeason(page);
+    },
+  },
   {
     name: 'no-results',
     query: 'sample=season',
