@@ -47,7 +47,7 @@ function getRowSummaries() {
 }
 
 describe('choosing a line-up', () => {
-  it('leads to Squad if there is no squad', async () => {
+  it('opens Squad if there is no squad', async () => {
     await launchApp();
     await pressTestId('open-match-day');
     await pressControl('Line-up');
@@ -157,7 +157,7 @@ describe('substitutions', () => {
     expect(getRowSummaries()).toEqual(['Ruby 13', 'Ava 8', 'Priya 0 Next on', 'Maya 15']);
   });
 
-  it('gives the minutes back on Undo', async () => {
+  it('restores the minutes on Undo', async () => {
     await openLiveLineup();
     await pressPlayers('Ruby', 'Ava');
     await suspendApp(2 * MINUTE_MS);
@@ -237,7 +237,7 @@ describe('live minutes', () => {
     expect(getRowSummaries()[0]).toBe('Maya 20');
   });
 
-  it('survive a kill right after a substitution', async () => {
+  it('persist after a kill right after a substitution', async () => {
     const services = await openLiveLineup();
     await pressPlayers('Ruby', 'Ava');
 

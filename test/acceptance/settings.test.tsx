@@ -1,26 +1,19 @@
 import { screen } from '@testing-library/react-native';
 import { readFileSync } from 'node:fs';
-import type { RecordSet } from '../../dev/samples/storeEntries';
 import { version } from '../../app.json';
 import licences from '../../src/screens/Settings/about/licences.json';
 import {
   advanceTime,
   enterText,
-  launchApp,
   pressControl,
   pressTestId,
   relaunchApp,
 } from '../helpers/launchApp';
-
-async function openSettings(records?: RecordSet) {
-  const services = await launchApp(records);
-  await pressControl('Settings');
-  return services;
-}
+import { launchSettings } from '../helpers/settings';
 
 describe('default team names', () => {
   it('are stored trimmed within 500 ms', async () => {
-    const { store } = await openSettings();
+    const { store } = await launchSettings();
 
     await enterText('Home team', ' Lions ');
     await advanceTime(500);
@@ -29,7 +22,7 @@ describe('default team names', () => {
   });
 
   it('keep a trailing space while the user types', async () => {
-    await openSettings();
+    await launchSettings();
 
     await enterText('Away team', 'Real ');
 
@@ -42,15 +35,15 @@ describe('default team names', () => {
     ['  ', 'Enter a name'],
     ['x'.repeat(31), 'Use 30 characters or fewer'],
   ])('show an inline error for "%s"', async (text, message) => {
-    await openSettings();
+    await launchSettings();
 
     await enterText('Home team', text);
 
-    expect(screen.getByText(message)).toBeTruthy();
+    expect(screen.getByText(message)).toBeOnTheScreen();
   });
 
   it('keep the last valid name stored while the field is invalid', async () => {
-    const { store } = await openSettings({ settings: { defaultHomeName: 'Lions' } });
+    const { store } = await launchSettings({ settings: { defaultHomeName: 'Lions' } });
 
     await enterText('Home team', '');
     await advanceTime(500);
@@ -59,7 +52,7 @@ describe('default team names', () => {
   });
 
   it('name the teams of a new match', async () => {
-    await openSettings();
+    await launchSettings();
     await enterText('Away team', 'Tigers');
     await pressControl('Back');
 
@@ -70,7 +63,7 @@ describe('default team names', () => {
 });
 
 it('keeps the selected appearance after a relaunch', async () => {
-  const services = await openSettings();
+  const services = await launchSettings();
   await pressControl('Dark');
 
   await relaunchApp(services);
@@ -81,23 +74,23 @@ it('keeps the selected appearance after a relaunch', async () => {
 
 describe('About', () => {
   it('shows the version of app.json', async () => {
-    await openSettings();
+    await launchSettings();
 
-    expect(screen.getByText(`Version ${version}`)).toBeTruthy();
+    expect(screen.getByText(`Version ${version}`)).toBeOnTheScreen();
   });
 
   it('states that all data stays on the device', async () => {
-    await openSettings();
+    await launchSettings();
 
-    expect(screen.getByText('All data stays on this device')).toBeTruthy();
+    expect(screen.getByText('All data stays on this device')).toBeOnTheScreen();
   });
 
   it('opens a licence with its copyright notice', async () => {
-    await openSettings();
+    await launchSettings();
 
     await pressControl(/^Barlow fonts/);
 
-    expect(screen.getByText(/^Copyright 2017 The Barlow Project Authors/)).toBeTruthy();
+    expect(screen.getByText(/^Copyright 2017 The Barlow Project Authors/)).toBeOnTheScreen();
   });
 
   it.each([

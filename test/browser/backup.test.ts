@@ -1,11 +1,11 @@
-import { readFile } from 'node:fs/promises';
 import { readStoredFixture } from '../fixtures/backup';
 import { openApp, relaunchApp } from './helpers/openApp';
 import { pickFile } from './helpers/pickFile';
+import { receiveDownload, tapControl } from './helpers/touch';
 
 async function restoreOnNewDevice(backupText: string) {
   const page = await openApp();
-  await page.getByRole('button', { name: 'Settings' }).tap();
+  await tapControl(page, 'Settings');
   await pickFile(page, 'restore', backupText);
   await page.getByTestId('dialog-confirm').tap();
   await page.getByText('Restore complete').waitFor();
@@ -16,14 +16,11 @@ async function restoreOnNewDevice(backupText: string) {
 it('moves the history to a new device through a backup file', async () => {
   const oldPage = await openApp({ query: 'sample=season' });
   const historySummary = await oldPage.getByText(/\d+ tactics · \d+ matches/).innerText();
-  await oldPage.getByRole('button', { name: 'Settings' }).tap();
+  await tapControl(oldPage, 'Settings');
   await oldPage.getByTestId('back-up').tap();
-  const [download] = await Promise.all([
-    oldPage.waitForEvent('download'),
-    oldPage.getByRole('button', { name: 'Save file' }).tap(),
-  ]);
+  const { bytes } = await receiveDownload(oldPage, () => tapControl(oldPage, 'Save file'));
 
-  const newPage = await restoreOnNewDevice(await readFile(await download.path(), 'utf8'));
+  const newPage = await restoreOnNewDevice(bytes.toString());
 
   expect(await newPage.getByText(/\d+ tactics · \d+ matches/).innerText()).toBe(historySummary);
 });

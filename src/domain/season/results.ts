@@ -9,7 +9,7 @@ const FORM_LENGTH = 5;
 
 export type Outcome = 'won' | 'drawn' | 'lost';
 
-/** A finished match from the squad's point of view. */
+/** A finished match, with its score relative to the squad's side. */
 export interface SquadResult {
   match: Match;
   team: Team;

@@ -10,7 +10,7 @@ export interface PlayerFields {
   number: string;
 }
 
-export interface PlayerFormResult {
+interface PlayerFormResult {
   /** Null if a field has an error. */
   details: PlayerDetails | null;
   nameError: string | null;

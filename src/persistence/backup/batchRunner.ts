@@ -15,7 +15,7 @@ export interface TaskOptions {
   signal?: AbortSignal;
 }
 
-export type BatchRunner = <Item>(
+type BatchRunner = <Item>(
   items: Item[],
   processBatch: (batch: Item[], startIndex: number) => Promise<void>,
 ) => Promise<void>;

@@ -22,7 +22,7 @@ const envelopeSchema = v.object({
 });
 
 /** A backup file whose records are not validated yet. */
-export type Envelope = v.InferOutput<typeof envelopeSchema>;
+type Envelope = v.InferOutput<typeof envelopeSchema>;
 
 /** Returns the cause for which text, which is not empty, is not valid JSON. */
 function createSyntaxError(text: string): BackupError {

@@ -17,7 +17,7 @@ export interface DeviceRecords {
   matchesById: ReadonlyMap<string, Match>;
 }
 
-export interface CollectionMerge<Value> {
+interface CollectionMerge<Value> {
   /** The added and the updated records. */
   records: Value[];
   addedCount: number;

@@ -18,7 +18,7 @@ import { createBatchRunner, type TaskOptions } from './batchRunner';
 import { BackupError, MAX_BACKUP_BYTE_COUNT, MAX_RECORD_BYTE_COUNT, type Backup } from './format';
 import { parseEnvelope } from './parseEnvelope';
 
-export type RecordKind = 'tactic' | 'match' | 'settings' | 'squad' | 'draft';
+type RecordKind = 'tactic' | 'match' | 'settings' | 'squad' | 'draft';
 
 /** A record of a backup file that cannot be restored. */
 export interface SkippedRecord {

@@ -13,9 +13,9 @@ interface SquadSheetProps {
 
 export function AddPlayerSheet({ players, onClose }: SquadSheetProps): ReactElement {
   const { addPlayer } = usePlayerActions();
-  const hasRoomForTwo = players.length + 2 <= MAX_PLAYER_COUNT;
+  const canAddTwoPlayers = players.length + 2 <= MAX_PLAYER_COUNT;
 
-  function addAndContinue(details: PlayerDetails): void {
+  function addPlayerAndNotify(details: PlayerDetails): void {
     addPlayer(details);
     showToast({ tone: 'success', message: `${details.name} added` });
   }
@@ -28,7 +28,7 @@ export function AddPlayerSheet({ players, onClose }: SquadSheetProps): ReactElem
         addPlayer(details);
         onClose();
       }}
-      onSaveAndContinue={hasRoomForTwo ? addAndContinue : undefined}
+      onSaveAndContinue={canAddTwoPlayers ? addPlayerAndNotify : undefined}
       onClose={onClose}
     />
   );

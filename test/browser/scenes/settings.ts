@@ -2,6 +2,7 @@ import type { Page } from 'playwright-core';
 import { createBackupText, readStoredFixture } from '../../fixtures/backup';
 import { pickFile } from '../helpers/pickFile';
 import type { Scene } from '../helpers/scenes';
+import { tapControl } from '../helpers/touch';
 
 const BACKUP_TEXT = readStoredFixture('backup-v1.json');
 const DAMAGED_TEXT = BACKUP_TEXT.replace('"teamSize":7', '"teamSize":0');
@@ -9,17 +10,13 @@ const [TACTIC] = JSON.parse(BACKUP_TEXT).tactics;
 const TACTIC_TEXT = createBackupText({ tactics: [{ ...TACTIC, pitchView: 'full' }] });
 const LONG_TACTIC_TEXT = createBackupText({ tactics: [{ ...TACTIC, name: 'W'.repeat(40) }] });
 
-function tapButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).tap();
-}
-
 /** Returns a scene that opens Settings and then runs steps in order. */
 function createScene(name: string, query: string, ...steps: ((page: Page) => unknown)[]): Scene {
   return {
     name,
     query,
     async open(page) {
-      await tapButton(page, 'Settings');
+      await tapControl(page, 'Settings');
       for (const runStep of steps) {
         await runStep(page);
       }
@@ -28,7 +25,7 @@ function createScene(name: string, query: string, ...steps: ((page: Page) => unk
 }
 
 function pickBackup(text: string) {
-  return (page: Page) => pickFile(page, 'restore', text, 'Chalkwhistle backup 2027-01-05.json');
+  return (page: Page) => pickFile(page, 'restore', text, 'Chalkwhistle backup 2027-01-02.json');
 }
 
 function pickTactic(text: string) {
@@ -82,7 +79,7 @@ export const scenes: Scene[] = [
     '',
     pickBackup(BACKUP_TEXT),
     confirmSheet,
-    page => tapButton(page, 'Done'),
+    page => tapControl(page, 'Done'),
     pickBackup(BACKUP_TEXT),
   ),
   createScene('restore-truncated', '', pickBackup(BACKUP_TEXT.slice(0, 900))),

@@ -12,7 +12,7 @@ function getRecord(matches: Match[], startsAt: string | null = null) {
 }
 
 describe('season record', () => {
-  it('sums home and away matches from the point of view of the squad', () => {
+  it('sums home and away matches relative to the squad’s side', () => {
     const record = getRecord([
       createFinishedMatch(1, { homeScore: 2, awayScore: 1 }),
       createFinishedMatch(2, { homeName: 'Rovers', awayName: 'Lions', homeScore: 4 }),

@@ -1,6 +1,14 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
-import { createThemedStyles, Icon, radii, sizes, spacing, Text } from '../../../design-system';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import {
+  createThemedStyles,
+  Icon,
+  radii,
+  sizes,
+  spacing,
+  Text,
+  useAnnouncement,
+} from '../../../design-system';
 
 interface OutcomeProps {
   title: string;
@@ -11,9 +19,7 @@ interface OutcomeProps {
 /** The result of a backup or a restore. It is announced, because it replaces content in place. */
 export function Outcome({ title, message, isError = false }: OutcomeProps): ReactElement {
   const styles = useStyles();
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}. ${message}`);
-  }, [title, message]);
+  useAnnouncement(`${title}. ${message}`);
 
   return (
     <View style={styles.outcome}>

@@ -6,7 +6,7 @@ import type { Backup, RestorePlan, SkippedRecord } from '../../../state/backupAc
 
 const MAX_LISTED_NAME_COUNT = 3;
 
-export interface ChangeDescription {
+interface ChangeDescription {
   icon: IconName;
   label: string;
   description: string;

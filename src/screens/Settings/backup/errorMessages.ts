@@ -1,6 +1,6 @@
 import { BackupError, type BackupErrorCode } from '../../../state/backupActions';
 
-export interface ErrorMessage {
+interface ErrorMessage {
   title: string;
   message: string;
 }

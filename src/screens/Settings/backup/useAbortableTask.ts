@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 
-export interface AbortableTask {
+interface AbortableTask {
   /** Aborts the previous task and returns the signal of the next one. */
   createSignal(): AbortSignal;
   abortTask(): void;

@@ -8,7 +8,7 @@ import { useAbortableTask } from './useAbortableTask';
 
 export type Destination = 'file' | 'share-sheet';
 
-export type BackUpState =
+type BackUpState =
   | { status: 'writing'; progress: Progress }
   | { status: 'ready'; file: BackupFile; pendingDestination?: Destination; hasFailed?: boolean }
   | { status: 'failed'; errorCode: BackupErrorCode };

@@ -14,7 +14,7 @@ import { getErrorCode, type FileErrorCode } from './errorMessages';
 import { useAbortableTask } from './useAbortableTask';
 
 /** Which records of the picked file are merged. */
-export type RestoreScope = 'everything' | 'tactics';
+type RestoreScope = 'everything' | 'tactics';
 
 export interface RestoreReview extends ParsedBackup {
   fileName: string;

@@ -4,7 +4,7 @@ import type { Tactic } from '../../../domain/tactic/schema';
 import { useServices } from '../../../services/ServicesContext';
 import { useBackupActions } from './useBackupActions';
 
-export interface TacticFileSharing {
+interface TacticFileSharing {
   /** Opens the share sheet with tactic as a backup file. It reports a failure and never rejects. */
   shareTacticFile(tactic: Tactic): Promise<void>;
   isSharing: boolean;
