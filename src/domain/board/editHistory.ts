@@ -1,9 +1,9 @@
 import { isSameBoard } from './isSameBoard';
 import type { Board } from './schema';
 
-export const MAX_UNDO_COUNT = 50;
+const MAX_UNDO_COUNT = 50;
 
-export interface Snapshot {
+interface Snapshot {
   board: Board;
   /** The selected step. Undo and redo restore it, so that their effect is visible. */
   stepIndex: number;

@@ -128,7 +128,7 @@ export function finishGesture(gesture: Gesture, projection: Projection): Gesture
 }
 
 /** Returns the result of the long-press delay passing, or null if the gesture continues. */
-export function holdGesture(gesture: Gesture): GestureResult | null {
+export function getLongPressResult(gesture: Gesture): GestureResult | null {
   return gesture.status === 'dragging' && gesture.travel < LONG_PRESS_MAX_TRAVEL
     ? { type: 'long-press', piece: gesture.piece }
     : null;

@@ -6,11 +6,11 @@ import {
   type Board,
   type Stroke,
 } from './schema';
-import { getSteps, mapSteps } from './steps';
+import { countSteps, getSteps, mapSteps } from './steps';
 
-export const MAX_ITEM_COUNT = 60;
-/** Leaves room under 1 MB for the name, the timestamps and the envelope of the record. */
-export const MAX_BOARD_BYTE_COUNT = 990_000;
+const MAX_ITEM_COUNT = 60;
+/** Leaves a margin under 1 MB for the name, the timestamps and the envelope of the record. */
+const MAX_BOARD_BYTE_COUNT = 990_000;
 
 /** Strokes are immutable and make up most of a board, so each is serialized only once. */
 const strokeByteCounts = new WeakMap<Stroke, number>();
@@ -43,12 +43,12 @@ const LIMITS: Limit[] = [
   },
   {
     maximum: MAX_ITEM_COUNT,
-    measure: board => board.items.length,
+    measure: board => Math.max(...getSteps(board).map(step => step.items.length)),
     message: `A board holds up to ${MAX_ITEM_COUNT} pieces of equipment. Erase some to make room.`,
   },
   {
     maximum: MAX_STEP_COUNT,
-    measure: board => getSteps(board).length,
+    measure: countSteps,
     message: `A tactic holds up to ${MAX_STEP_COUNT} steps.`,
   },
   {

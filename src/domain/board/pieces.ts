@@ -2,8 +2,9 @@ import { clampPosition, type Piece } from '../geometry/pitch';
 import { roundPitchPoint } from '../geometry/vector';
 import { clampPiece } from './clampBoard';
 import type { Board, BoardItem, PitchPoint, Step, Token } from './schema';
-import { getStep, getSteps, mapSteps, replaceSteps } from './steps';
+import { getStep, mapSteps } from './steps';
 
+export type Note = Extract<BoardItem, { kind: 'note' }>;
 export type Zone = Extract<BoardItem, { kind: 'zone' }>;
 
 export function listPieces(step: Step): Piece[] {
@@ -49,7 +50,7 @@ export function mapPieces(
 
 /**
  * Moves pieces in step stepIndex. A piece also moves in each directly following step in which it
- * stood still, so that correcting a position does not animate the piece back to the old one.
+ * did not move, so that correcting a position does not animate the piece back to the old one.
  */
 export function movePieces(
   board: Board,
@@ -59,7 +60,7 @@ export function movePieces(
   let movingPieces = listPieces(getStep(board, stepIndex)).filter(({ id }) =>
     positionsById.has(id),
   );
-  const steps = getSteps(board).map((step, index) => {
+  return mapSteps(board, (step, index) => {
     if (index < stepIndex || movingPieces.length === 0) {
       return step;
     }
@@ -73,7 +74,6 @@ export function movePieces(
       return position ? clampPiece({ ...piece, x: position.x, y: position.y }) : piece;
     });
   });
-  return replaceSteps(board, steps);
 }
 
 /** Moves a piece to the rounded position nearest to point at which it is fully visible. */
@@ -89,13 +89,4 @@ export function movePiece(
   }
   const position = clampPosition(piece, roundPitchPoint(point), board.pitchView);
   return movePieces(board, stepIndex, new Map([[pieceId, position]]));
-}
-
-/** Removes a token or item from every step. */
-export function removePiece(board: Board, pieceId: string): Board {
-  return mapSteps(board, step => ({
-    ...step,
-    tokens: step.tokens.filter(token => token.id !== pieceId),
-    items: step.items.filter(item => item.id !== pieceId),
-  }));
 }

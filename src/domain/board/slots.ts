@@ -15,7 +15,7 @@ export function convertFromMetres(distance: number, offset: number): PitchPoint 
   return roundPitchPoint(convertToPitchPoint({ x: distance, y: PITCH_WIDTH_METRES / 2 + offset }));
 }
 
-/** Turns a point of the home team by 180° for the away team, so that right stays right. */
+/** Rotates a point of the home team by 180° for the away team, so that right stays right. */
 export function orientForTeam<Point extends PitchPoint>(point: Point, team: Team): Point {
   return team === 'home'
     ? point

@@ -5,6 +5,10 @@ export function getSteps({ tokens, strokes, items, laterSteps }: Board): Step[] 
   return [{ tokens, strokes, items }, ...laterSteps];
 }
 
+export function countSteps(board: Board): number {
+  return board.laterSteps.length + 1;
+}
+
 export function getStep(board: Board, stepIndex: number): Step {
   const step = getSteps(board)[stepIndex];
   if (!step) {
@@ -20,6 +24,9 @@ export function replaceSteps(board: Board, [firstStep, ...laterSteps]: Step[]): 
   return { ...board, ...firstStep, laterSteps };
 }
 
-export function mapSteps(board: Board, transformStep: (step: Step) => Step): Board {
+export function mapSteps(
+  board: Board,
+  transformStep: (step: Step, stepIndex: number) => Step,
+): Board {
   return replaceSteps(board, getSteps(board).map(transformStep));
 }

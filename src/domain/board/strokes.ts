@@ -1,41 +1,36 @@
 import { createNextStep } from '../playback/createNextStep';
 import { createUnusedId, findPiece, isSamePosition, listPieces, movePieces } from './pieces';
-import type { Board, Step, Stroke } from './schema';
-import { getStep, getSteps, replaceSteps } from './steps';
-
-function replaceStrokes(board: Board, stepIndex: number, strokes: Stroke[]): Board {
-  const steps = getSteps(board);
-  return replaceSteps(
-    board,
-    steps.map((step, index) => (index === stepIndex ? { ...step, strokes } : step)),
-  );
-}
-
-/** Moves the pieces that the strokes added to previousStep move, in the step after stepIndex. */
-function updateNextStep(board: Board, stepIndex: number, previousStep: Step): Board {
-  const previousResult = createNextStep(previousStep);
-  const movedPieces = listPieces(createNextStep(getStep(board, stepIndex))).filter(piece => {
-    const previousPiece = findPiece(previousResult, piece.id);
-    return previousPiece !== undefined && !isSamePosition(piece, previousPiece);
-  });
-  return movePieces(board, stepIndex + 1, new Map(movedPieces.map(piece => [piece.id, piece])));
-}
+import type { Board, Stroke } from './schema';
+import { getStep, mapSteps } from './steps';
 
 /**
- * Adds a stroke to step stepIndex, unless it has fewer than 2 points. If a next step exists, an
- * arrow moves its player or ball there, as it would have if it had been drawn before that step.
+ * Replaces the strokes of step stepIndex. If that changes where the arrows lead a player or ball,
+ * the piece takes the new position in the next step, as if that step had been added afterwards.
  */
+function replaceStrokes(board: Board, stepIndex: number, strokes: Stroke[]): Board {
+  const editedBoard = mapSteps(board, (step, index) =>
+    index === stepIndex ? { ...step, strokes } : step,
+  );
+  if (stepIndex === board.laterSteps.length) {
+    return editedBoard;
+  }
+  const previousOutcome = createNextStep(getStep(board, stepIndex));
+  const movedPieces = listPieces(createNextStep(getStep(editedBoard, stepIndex))).filter(piece => {
+    const previousPiece = findPiece(previousOutcome, piece.id);
+    return previousPiece !== undefined && !isSamePosition(piece, previousPiece);
+  });
+  const positionsById = new Map(movedPieces.map(piece => [piece.id, piece]));
+  return movePieces(editedBoard, stepIndex + 1, positionsById);
+}
+
+/** Adds a stroke to step stepIndex, unless it has fewer than 2 points. */
 export function addStroke(board: Board, stepIndex: number, content: Omit<Stroke, 'id'>): Board {
   if (content.points.length < 2) {
     return board;
   }
-  const step = getStep(board, stepIndex);
-  const stroke = { id: createUnusedId('s', step.strokes), ...content };
-  const drawnBoard = replaceStrokes(board, stepIndex, [...step.strokes, stroke]);
-  const hasNextStep = stepIndex < board.laterSteps.length;
-  return hasNextStep && stroke.kind === 'arrow'
-    ? updateNextStep(drawnBoard, stepIndex, step)
-    : drawnBoard;
+  const { strokes } = getStep(board, stepIndex);
+  const stroke = { id: createUnusedId('s', strokes), ...content };
+  return replaceStrokes(board, stepIndex, [...strokes, stroke]);
 }
 
 export function removeStroke(board: Board, stepIndex: number, strokeId: string): Board {

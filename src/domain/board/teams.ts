@@ -1,13 +1,13 @@
 import { getVisibleBounds, isInsideBounds } from '../geometry/pitch';
 import { TEAMS, type Team } from '../shared/schema';
 import { getFormationSlots, resolveFormation, type Formation } from './formations';
-import { insertItem } from './items';
-import { movePieces, removePiece } from './pieces';
+import { addItem } from './items';
+import { movePieces } from './pieces';
 import type { Board, PitchPoint } from './schema';
 import { getSetPlayLayout, type SetPlay } from './setPlays';
 import { assignSlots, type Slot } from './slots';
 import { mapSteps } from './steps';
-import { hasTeam, insertToken } from './tokens';
+import { hasTeam, insertToken, removeToken } from './tokens';
 
 /** Switches to the full pitch if the pitch view hides point. */
 function revealPoint(board: Board, point: PitchPoint | undefined): Board {
@@ -22,7 +22,7 @@ function resizeTeam(board: Board, team: Team, slots: Slot[]): Board {
   const keptTokens = new Set(tokensBySlot.values());
   const reducedBoard = board.tokens
     .filter(token => token.team === team && !keptTokens.has(token))
-    .reduce((result, token) => removePiece(result, token.id), board);
+    .reduce((result, token) => removeToken(result, token.id), board);
   return slots
     .filter(slot => !tokensBySlot.has(slot))
     .reduce((result, slot) => insertToken(result, team, slot.role, slot), reducedBoard);
@@ -88,19 +88,19 @@ export function removeAwayTeam(board: Board): Board {
   }));
 }
 
-function placeBall(board: Board, stepIndex: number, position: PitchPoint): Board {
+function positionBall(board: Board, stepIndex: number, position: PitchPoint): Board {
   const ball = board.items.find(item => item.kind === 'ball');
   return ball
     ? movePieces(board, stepIndex, new Map([[ball.id, position]]))
-    : insertItem(board, { kind: 'ball' }, position);
+    : addItem(board, stepIndex, { kind: 'ball' }, position);
 }
 
-/** Places both teams and the ball in step stepIndex, adding a team or ball that is missing. */
+/** Positions both teams and the ball in step stepIndex, adding a team or ball that is missing. */
 export function applySetPlay(board: Board, stepIndex: number, setPlay: SetPlay): Board {
   const { ball, slots } = getSetPlayLayout(setPlay, board.teamSize);
   const arrangedBoard = TEAMS.reduce(
     (result, team) => arrangeTeam(result, stepIndex, team, slots[team]),
     board,
   );
-  return revealPoint(placeBall(arrangedBoard, stepIndex, ball), ball);
+  return revealPoint(positionBall(arrangedBoard, stepIndex, ball), ball);
 }

@@ -47,6 +47,14 @@ export function addToken(board: Board, stepIndex: number, team: Team): Board {
   return insertToken(board, team, findFreeNumber(board, team, SHIRT_NUMBER_RANGE.min), position);
 }
 
+/** Removes a token from every step. */
+export function removeToken(board: Board, tokenId: string): Board {
+  return mapSteps(board, step => ({
+    ...step,
+    tokens: step.tokens.filter(token => token.id !== tokenId),
+  }));
+}
+
 function omitPlayer({ id, team, number, label, x, y }: Token): Token {
   return { id, team, number, label, x, y };
 }

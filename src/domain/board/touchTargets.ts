@@ -8,11 +8,11 @@ import {
 import type { Projection } from '../geometry/projection';
 import { getZoneHandle } from './items';
 import { isToken, isZone, listPieces, type Zone } from './pieces';
-import type { PitchPoint, PitchView, Step } from './schema';
+import type { BoardItem, PitchPoint, PitchView, Step } from './schema';
 import { ERASE_DISTANCE, GRAB_DISTANCE, RECTANGLE_MIN_DISTANCE } from './touchThresholds';
 
-export type DragTarget = { kind: 'piece'; piece: Piece } | { kind: 'handle'; zone: Zone };
-export type EraseTarget = { kind: 'stroke' | 'item'; id: string };
+type DragTarget = { kind: 'piece'; piece: Piece } | { kind: 'handle'; zone: Zone };
+export type EraseTarget = { kind: 'stroke'; id: string } | { kind: 'item'; item: BoardItem };
 
 interface Candidate<Target> {
   target: Target;
@@ -39,7 +39,10 @@ export function listResizableZones(step: Step, pitchView: PitchView): Zone[] {
 }
 
 /** Returns the pieces with their centre inside pitchView. Zones are not included. */
-function listVisiblePieces(pieces: Piece[], pitchView: PitchView): Piece[] {
+function listVisiblePieces<Subject extends Piece>(
+  pieces: Subject[],
+  pitchView: PitchView,
+): Subject[] {
   const bounds = getVisibleBounds(pitchView);
   return pieces.filter(piece => !isZone(piece) && isInsideBounds(piece, bounds));
 }
@@ -57,7 +60,7 @@ function findZoneAt(step: Step, point: PitchPoint, projection: Projection): Zone
   return findNearest(candidates, 0);
 }
 
-/** Returns the nearest piece or zone handle within reach, else the zone that contains point. */
+/** Returns the nearest piece or zone handle within range, else the zone that contains point. */
 export function findDragTarget(
   step: Step,
   point: PitchPoint,
@@ -79,7 +82,7 @@ export function findDragTarget(
   return findNearest(candidates, maxDistance) ?? (zone && { kind: 'piece', piece: zone });
 }
 
-/** Returns the nearest stroke or item within reach, else the zone that contains point. */
+/** Returns the nearest stroke or item within range, else the zone that contains point. */
 export function findEraseTarget(
   step: Step,
   point: PitchPoint,
@@ -87,7 +90,7 @@ export function findEraseTarget(
 ): EraseTarget | null {
   const candidates: Candidate<EraseTarget>[] = [
     ...listVisiblePieces(step.items, projection.pitchView).map(item => ({
-      target: { kind: 'item' as const, id: item.id },
+      target: { kind: 'item' as const, item },
       distance: getTargetDistance(item, point, projection),
     })),
     ...step.strokes.map(stroke => ({
@@ -96,5 +99,5 @@ export function findEraseTarget(
     })),
   ];
   const zone = findZoneAt(step, point, projection);
-  return findNearest(candidates, ERASE_DISTANCE) ?? (zone && { kind: 'item', id: zone.id });
+  return findNearest(candidates, ERASE_DISTANCE) ?? (zone && { kind: 'item', item: zone });
 }

@@ -35,5 +35,5 @@ export function TacticPreview({ tactic, projection, playback }: TacticPreviewPro
 }
 
 const styles = StyleSheet.create({
-  card: { alignItems: 'center', backgroundColor: pitchColors.surround },
+  card: { flexGrow: 0, alignItems: 'center', backgroundColor: pitchColors.surround },
 });

@@ -4,11 +4,11 @@ import { clampBoard } from '../clampBoard';
 import { createBoard } from '../createBoard';
 import { findFormation, FORMATIONS, listFormations } from '../formations';
 import { addItem } from '../items';
-import { findPiece, movePiece, removePiece } from '../pieces';
+import { findPiece, movePiece } from '../pieces';
 import { boardSchema, TEAM_SIZES } from '../schema';
 import { SET_PLAYS } from '../setPlays';
 import { addAwayTeam, applyFormation, applySetPlay, removeAwayTeam } from '../teams';
-import { addToken, updateToken } from '../tokens';
+import { addToken, removeToken, updateToken } from '../tokens';
 
 function listNumbers(board, team = 'home') {
   return board.tokens.filter(token => token.team === team).map(token => token.number);
@@ -119,7 +119,7 @@ describe('applyFormation', () => {
   });
 
   it('does not restore a deleted token', () => {
-    const board = removePiece(createBoard('4-4-2'), 'h9');
+    const board = removeToken(createBoard('4-4-2'), 'h9');
 
     expect(applyPreset(board, '4-3-3').tokens).toHaveLength(10);
   });
@@ -159,7 +159,7 @@ describe.each(SET_PLAYS)('the %s starter', setPlay => {
         .filter(token => (token.team === kickingTeam) === isKicking)
         .map(token => getMetresBetween(token, ball));
 
-    it('places both teams and the ball inside the pitch', () => {
+    it('positions both teams and the ball inside the pitch', () => {
       expect(board.tokens).toHaveLength(2 * teamSize);
       expect(clampBoard(v.parse(boardSchema, board))).toEqual(board);
     });

@@ -1,6 +1,6 @@
 import { createStrokeFixture, createTokenFixture } from '../../../../test/fixtures/records';
 import { createProjection } from '../../geometry/projection';
-import { finishGesture, holdGesture, moveGesture, startGesture } from '../gesture';
+import { finishGesture, getLongPressResult, moveGesture, startGesture } from '../gesture';
 
 /** 5 points per metre, so the pitch is 525 by 340 points. */
 const PROJECTION = createProjection({ width: Infinity, height: 372 }, 'landscape');
@@ -60,11 +60,11 @@ describe('Move', () => {
   });
 
   it('is a long press after less than 8 points of travel', () => {
-    expect(holdGesture(performGesture('move', [[0, 0], [7, 0]])).type).toBe('long-press');
+    expect(getLongPressResult(performGesture('move', [[0, 0], [7, 0]])).type).toBe('long-press');
   });
 
-  it('is no long press if the finger left and came back', () => {
-    expect(holdGesture(performGesture('move', [[0, 0], [9, 0], [0, 0]]))).toBeNull();
+  it('is not a long press if the finger returns to its origin', () => {
+    expect(getLongPressResult(performGesture('move', [[0, 0], [9, 0], [0, 0]]))).toBeNull();
   });
 
   it('prefers a token to the zone beneath it', () => {
@@ -103,7 +103,7 @@ describe('Draw and Arrow', () => {
   });
 
   it('is never a long press', () => {
-    expect(holdGesture(performGesture('arrow', [[0, 0]]))).toBeNull();
+    expect(getLongPressResult(performGesture('arrow', [[0, 0]]))).toBeNull();
   });
 });
 
@@ -138,6 +138,6 @@ describe('Erase', () => {
   });
 
   it('takes a zone by its interior', () => {
-    expect(getResult('erase', [[0, 0]], { ...STEP, items: [ZONE] }).target.id).toBe('zone');
+    expect(getResult('erase', [[0, 0]], { ...STEP, items: [ZONE] }).target.item).toBe(ZONE);
   });
 });

@@ -1,9 +1,8 @@
 import { createStrokeFixture, createTokenFixture } from '../../../../test/fixtures/records';
 import { createBoard } from '../createBoard';
 import { addStep, duplicateStep } from '../editSteps';
-import { addItem } from '../items';
+import { addItem, removeItem } from '../items';
 import { countBoardBytes, findLimitError } from '../limits';
-import { removePiece } from '../pieces';
 import { addStroke } from '../strokes';
 import { addToken } from '../tokens';
 
@@ -40,7 +39,7 @@ it('applies the 1 MB limit across steps', () => {
 it('allows an edit that reduces a board over the limit', () => {
   const board = repeatEdit(70, result => addItem(result, 0, { kind: 'cone' }));
 
-  expect(findLimitError(board, removePiece(board, 'i1'))).toBeNull();
+  expect(findLimitError(board, removeItem(board, 0, board.items[0]))).toBeNull();
 });
 
 it('never counts fewer bytes than UTF-8 needs', () => {

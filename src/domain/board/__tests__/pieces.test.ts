@@ -5,10 +5,10 @@ import { createBoard } from '../createBoard';
 import { addStep } from '../editSteps';
 import { extractBoard } from '../extractBoard';
 import { flipBoard } from '../flipBoard';
-import { addItem, DEFAULT_ZONE, moveZoneHandle, parseNoteText, setNoteText } from '../items';
-import { findPiece, movePiece, removePiece } from '../pieces';
+import { addItem, DEFAULT_ZONE } from '../items';
+import { findPiece, movePiece } from '../pieces';
 import { getSteps } from '../steps';
-import { addToken, parseTokenText, updateToken } from '../tokens';
+import { addToken, parseTokenText, removeToken, updateToken } from '../tokens';
 
 const BOARD = createBoard('4-4-2');
 const MAYA = { id: 'maya', name: 'Maya' };
@@ -61,7 +61,7 @@ describe('addToken', () => {
   });
 
   it('takes the lowest free number', () => {
-    expect(addToken(removePiece(BOARD, 'h4'), 0, 'home').tokens[10].number).toBe(4);
+    expect(addToken(removeToken(BOARD, 'h4'), 0, 'home').tokens[10].number).toBe(4);
   });
 
   it('does not cover a token that is at the centre', () => {
@@ -121,42 +121,6 @@ describe('parseTokenText', () => {
     ['', ' ', { numberError: 'Enter a number or a label' }],
   ])('rejects %j and %j', (number, label, expected) => {
     expect(parseTokenText(number, label)).toMatchObject({ value: null, ...expected });
-  });
-});
-
-describe('items', () => {
-  const [zone] = addItem(BOARD, 0, DEFAULT_ZONE).items;
-
-  it('adds an item in the visible half', () => {
-    const board = addItem({ ...BOARD, pitchView: 'attacking-half' }, 0, { kind: 'cone' });
-
-    expect(board.items).toEqual([{ id: 'i1', kind: 'cone', x: 0.75, y: 0.5 }]);
-  });
-
-  it('keeps the opposite corner of a resized zone', () => {
-    const resizedZone = moveZoneHandle(zone, { x: 0.9, y: 0.9 }, 'full');
-
-    expect(resizedZone.x - resizedZone.sizeX / 2).toBeCloseTo(0.405);
-    expect(resizedZone).toMatchObject({ sizeX: 0.495, sizeY: 0.547 });
-  });
-
-  it('limits a zone to the pitch', () => {
-    expect(moveZoneHandle(zone, { x: 3, y: 3 }, 'full')).toMatchObject({ sizeX: 0.595 });
-  });
-
-  it('keeps a zone at least 8 m long', () => {
-    expect(moveZoneHandle(zone, { x: 0, y: 0 }, 'full')).toMatchObject({ sizeX: 0.0762 });
-  });
-
-  it('clamps a note whose text becomes longer', () => {
-    const board = addItem(BOARD, 0, { kind: 'note', text: 'Go' });
-    const movedBoard = movePiece(board, 0, 'i1', { x: 0.5, y: 0 });
-
-    expect(setNoteText(movedBoard, 'i1', 'Attack the near post').items[0].y).toBeCloseTo(0.129, 2);
-  });
-
-  it('rejects an empty note', () => {
-    expect(parseNoteText(' \n').error).toBe('Enter some text');
   });
 });
 

@@ -77,10 +77,23 @@ describe('strokes', () => {
     expect(listStrikerPositions(board)).toEqual([0.6, 0.8, 0.8]);
   });
 
-  it('keeps later positions when an arrow is erased', () => {
-    const board = removeStroke(addStep(addStroke(BOARD, 0, RUN)), 0, 's1');
+  it('removes the movement from later steps when its arrow is erased', () => {
+    const board = removeStroke(addStep(addStep(addStroke(BOARD, 0, RUN))), 0, 's1');
 
-    expect(listStrikerPositions(board)).toEqual([0.6, 0.8]);
+    expect(listStrikerPositions(board)).toEqual([0.6, 0.6, 0.6]);
+  });
+
+  it('removes the movement from later steps when the drawings are cleared', () => {
+    const board = clearDrawings(addStep(addStroke(BOARD, 0, RUN)), 0);
+
+    expect(listStrikerPositions(board)).toEqual([0.6, 0.6]);
+  });
+
+  it('keeps a dragged position in the next step when an unrelated arrow is erased', () => {
+    const arrow = { ...RUN, points: RUN.points.map(point => ({ ...point, y: 0.1 })) };
+    const board = movePiece(addStep(addStroke(BOARD, 0, arrow)), 1, 'h9', { x: 0.7, y: 0.5 });
+
+    expect(listStrikerPositions(removeStroke(board, 0, 's1'))).toEqual([0.6, 0.7]);
   });
 
   it('gives a new stroke an unused id after an erase', () => {

@@ -1,7 +1,7 @@
 import { showToast } from '../../../design-system';
 import type { GestureResult } from '../../../domain/board/gesture';
-import { resizeZone } from '../../../domain/board/items';
-import { isToken, movePiece, removePiece } from '../../../domain/board/pieces';
+import { removeItem, resizeZone } from '../../../domain/board/items';
+import { isToken, movePiece } from '../../../domain/board/pieces';
 import { addStroke, removeStroke } from '../../../domain/board/strokes';
 import type { EraseTarget } from '../../../domain/board/touchTargets';
 import type { Piece } from '../../../domain/geometry/pitch';
@@ -17,9 +17,11 @@ export function useGestureResults(
 ): (result: GestureResult) => boolean {
   const { haptics } = useServices();
 
-  function eraseTarget({ kind, id }: EraseTarget): boolean {
+  function eraseTarget(target: EraseTarget): boolean {
     return editBoard((board, stepIndex) =>
-      kind === 'stroke' ? removeStroke(board, stepIndex, id) : removePiece(board, id),
+      target.kind === 'stroke'
+        ? removeStroke(board, stepIndex, target.id)
+        : removeItem(board, stepIndex, target.item),
     );
   }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { addItem, setNoteText, type ItemContent } from '../../../domain/board/items';
-import { isToken, removePiece } from '../../../domain/board/pieces';
+import { addItem, removeItem, setNoteText, type ItemContent } from '../../../domain/board/items';
+import { isToken } from '../../../domain/board/pieces';
 import type { Piece } from '../../../domain/geometry/pitch';
 import type { Orientation } from '../../../domain/tactic/schema';
 import { TacticNameSheet } from '../../shared/tactic/TacticNameSheet';
@@ -51,18 +51,18 @@ export function BoardSheet({
   }
 
   function renderPieceSheet(piece: Piece): ReactElement {
+    if (isToken(piece)) {
+      return <TokenSheet token={piece} onEdit={applyEdit} onClose={closeSheet} />;
+    }
     const props = {
-      onDelete: () => applyEdit(() => removePiece(board, piece.id)),
+      onDelete: () => applyEdit(() => removeItem(board, stepIndex, piece)),
       onClose: closeSheet,
     };
-    if (isToken(piece)) {
-      return <TokenSheet {...props} token={piece} onEdit={applyEdit} />;
-    }
     return piece.kind === 'note' ? (
       <NoteSheet
         {...props}
         initialText={piece.text}
-        onSubmit={text => applyEdit(() => setNoteText(board, piece.id, text))}
+        onSubmit={text => applyEdit(() => setNoteText(board, stepIndex, piece, text))}
       />
     ) : (
       <ItemSheet {...props} item={piece} onDuplicate={() => applyNewItem(piece)} />

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { ListGroup, ListRow, Sheet } from '../../../design-system';
 import { deleteStep, duplicateStep } from '../../../domain/board/editSteps';
-import { getSteps } from '../../../domain/board/steps';
+import { countSteps } from '../../../domain/board/steps';
 import type { Editor } from '../hooks/useBoardEditor';
 
 interface StepSheetProps {
@@ -15,7 +15,7 @@ export function StepSheet({
   onEdit,
   onClose,
 }: StepSheetProps): ReactElement {
-  const stepCount = getSteps(board).length;
+  const stepCount = countSteps(board);
   return (
     <Sheet title={`Step ${stepIndex + 1} of ${stepCount}`} onClose={onClose}>
       <ListGroup>

@@ -4,7 +4,7 @@ import { PlayerPicker } from '../../../components/squad/PlayerPicker';
 import { Field, SegmentedControl, Sheet, spacing, Text, TextField } from '../../../design-system';
 import { getTokenName } from '../../../domain/board/describePiece';
 import type { Token } from '../../../domain/board/schema';
-import { parseTokenText, updateToken } from '../../../domain/board/tokens';
+import { parseTokenText, removeToken, updateToken } from '../../../domain/board/tokens';
 import type { Team } from '../../../domain/shared/schema';
 import type { Player } from '../../../domain/squad/schema';
 import { useSquadStore } from '../../../state/hooks';
@@ -15,11 +15,10 @@ import { TEAM_SEGMENTS } from './teamSegments';
 interface TokenSheetProps {
   token: Token;
   onEdit(transformBoard: BoardTransform): void;
-  onDelete(): void;
   onClose(): void;
 }
 
-export function TokenSheet({ token, onEdit, onDelete, onClose }: TokenSheetProps): ReactElement {
+export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactElement {
   const squadPlayers = useSquadStore(state => state.record.players);
   const initialNumberInput = String(token.number ?? '');
   const initialLabelInput = token.label ?? '';
@@ -63,7 +62,7 @@ export function TokenSheet({ token, onEdit, onDelete, onClose }: TokenSheetProps
           submitLabel="Save"
           canSubmit={value !== null}
           onSubmit={submitToken}
-          onDelete={onDelete}
+          onDelete={() => onEdit(board => removeToken(board, token.id))}
         />
       }
     >

@@ -3,7 +3,7 @@ import type { BoardViewHandle } from '../../../components/board';
 import { hideToast } from '../../../design-system';
 import {
   finishGesture,
-  holdGesture,
+  getLongPressResult,
   IDLE_GESTURE,
   moveGesture,
   startGesture,
@@ -49,7 +49,7 @@ export function useBoardGesture({
   const [resizedZone, setResizedZone] = useState<Zone | null>(null);
   const [draggedZoneId, setDraggedZoneId] = useState<string | null>(null);
   const { startTimer, cancelTimer } = useLongPressTimer(() => {
-    const result = holdGesture(gestureRef.current);
+    const result = getLongPressResult(gestureRef.current);
     if (result) {
       endGesture(result);
     }
@@ -75,6 +75,8 @@ export function useBoardGesture({
 
   const listeners: TouchListeners = {
     onStart(screenPoint) {
+      // A toast covers the top of the pitch.
+      hideToast();
       const point = projectToPitch(screenPoint, projection);
       const gesture = startGesture(mode, step, point, projection);
       gestureRef.current = gesture;
@@ -82,7 +84,6 @@ export function useBoardGesture({
         startTimer();
         setDraggedZoneId(isZone(gesture.piece) ? gesture.piece.id : null);
       } else if (gesture.status === 'drawing') {
-        hideToast();
         boardViewRef.current?.startStroke(getStrokeStyle(pen, gesture.kind), point);
       }
     },
