@@ -2,14 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { createBoard } from '../../src/domain/board/createBoard';
 import { addAwayTeam } from '../../src/domain/board/teams';
 import { createStrokeFixture } from '../fixtures/records';
-import { launchBoard, moveTouch, pressControls, startTouch } from '../helpers/board';
+import { launchBoard, moveTouch, pressControls, startTouch, STRIKER } from '../helpers/board';
 
 const BOARD = {
   ...addAwayTeam(createBoard('4-4-2'), 0),
   strokes: Array.from({ length: 30 }, (_, index) => createStrokeFixture({ id: `s${index}` })),
 };
-/** Number 9 in 4-4-2. */
-const STRIKER = [0.4429, 0.6618];
 
 /** Returns the elements that action gave new props, which means that their parent rendered. */
 function findRenderedElements(action) {

@@ -6,15 +6,12 @@ import {
   getDrawnCentre,
   launchBoard,
   layOutBoard,
-  openBoard,
   performGesture,
   pressControls,
-  readDraftBoard,
   rotateToLandscape,
   saveBoard,
 } from '../helpers/board';
 import {
-  advanceTime,
   launchApp,
   pressControl,
   pressTestId,
@@ -145,89 +142,5 @@ describe('leaving', () => {
     await pressControl('Back');
 
     expect(screen.getByTestId('open-board')).toBeOnTheScreen();
-  });
-});
-
-describe('the draft', () => {
-  async function killWithUnsavedToken() {
-    const services = await launchBoard();
-    await pressControl('+ Token');
-    await advanceTime(500);
-    const relaunchedServices = await relaunchApp(services);
-    await openBoard();
-    return relaunchedServices;
-  }
-
-  it('is offered after a kill', async () => {
-    await killWithUnsavedToken();
-
-    expect(screen.getByText('Restore unsaved board?')).toBeOnTheScreen();
-  });
-
-  it('opens on Restore', async () => {
-    await killWithUnsavedToken();
-
-    await pressControl('Restore');
-
-    expect(screen.getByTestId('token-home-12')).toBeOnTheScreen();
-  });
-
-  it('is removed if the offer is answered with Discard', async () => {
-    const services = await killWithUnsavedToken();
-
-    await pressControl('Discard');
-
-    expect(await readDraftBoard(services)).toBeUndefined();
-  });
-
-  it('is kept if the offer is cancelled', async () => {
-    const services = await killWithUnsavedToken();
-
-    await pressControl('Cancel');
-
-    expect((await readDraftBoard(services)).tokens).toHaveLength(12);
-  });
-
-  it('is removed by Save', async () => {
-    const services = await launchBoard();
-    await pressControl('+ Token');
-
-    await saveBoard('Corner A');
-
-    expect(await readDraftBoard(services)).toBeUndefined();
-  });
-
-  it('is removed by Discard on leaving', async () => {
-    const services = await launchBoard();
-
-    await pressControls('+ Token', 'Back', 'Discard');
-
-    expect(await readDraftBoard(services)).toBeUndefined();
-  });
-
-  it('saves to the tactic that it belongs to', async () => {
-    const draft = { tacticId: CORNER.id, board: createBoard('2-3-1') };
-    const { store } = await launchBoard({ tactics: [CORNER], draft });
-    await pressControl('Restore');
-
-    await saveBoard();
-
-    expect(store.readRecords('tactic:')).toMatchObject([{ id: 'tactic-1', teamSize: 7 }]);
-  });
-
-  it('saves as a new tactic if its own was deleted', async () => {
-    const draft = { tacticId: 'deleted', board: createBoard('2-3-1') };
-    const { store } = await launchBoard({ draft });
-    await pressControl('Restore');
-
-    await saveBoard('Recovered');
-
-    expect(store.readRecords('tactic:')).toMatchObject([{ name: 'Recovered', teamSize: 7 }]);
-  });
-
-  it('is not offered if it equals the saved tactic', async () => {
-    await launchBoard({ tactics: [CORNER], draft: { tacticId: CORNER.id, board: CORNER } });
-
-    expect(screen.queryByText('Restore unsaved board?')).toBeNull();
   });
 });

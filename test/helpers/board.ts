@@ -14,13 +14,16 @@ interface Touch {
   locationY: number;
 }
 
+/** The position of home number 9 in 4-4-2. */
+export const STRIKER: Position = [0.4429, 0.6618];
+
 /** 5 points per metre: a pitch of 340 by 525 points and a surround of 16. */
 const SHORT_SIDE = 372;
 const LONG_SIDE = 557;
 const SURROUND = 16;
 const PAGE_OFFSET = { x: 9, y: 120 };
-/** Longer than the debounce of the draft and than the glide of a token. */
-const SETTLE_DELAY_MS = 600;
+/** Longer than the debounce of the draft and than the animation of a token. */
+const DRAFT_WRITE_DELAY_MS = 600;
 
 let isPortrait = true;
 let activeTouches: Touch[] = [];
@@ -126,7 +129,7 @@ export async function holdPosition(position: Position) {
 
 /** Returns the stored draft's board, or undefined if there is no draft. */
 export async function readDraftBoard({ store }) {
-  await advanceTime(SETTLE_DELAY_MS);
+  await advanceTime(DRAFT_WRITE_DELAY_MS);
   return store.readRecord('draft')?.board;
 }
 
@@ -142,4 +145,8 @@ export async function saveBoard(name?: string) {
 export function getDrawnCentre(testID: string) {
   const { transform } = StyleSheet.flatten(screen.getByTestId(testID).props.style);
   return [Math.round(transform[0].translateX), Math.round(transform[1].translateY)];
+}
+
+export async function readStriker(services) {
+  return (await readDraftBoard(services)).tokens.find(token => token.number === 9);
 }

@@ -25,7 +25,7 @@ interface BoardLayoutProps {
   onSave(): void;
 }
 
-function HistoryButtons({ editor }: { editor: Editor }): ReactElement {
+function UndoRedoButtons({ editor }: { editor: Editor }): ReactElement {
   return (
     <View style={styles.row}>
       <IconButton icon="undo" label="Undo" isDisabled={!editor.canUndo} onPress={editor.undoEdit} />
@@ -45,7 +45,7 @@ export function StackedLayout(props: BoardLayoutProps): ReactElement {
       contentStyle={[styles.stackedContent, { padding: isTablet ? spacing.lg : phonePadding }]}
       header={
         <Header title={props.title} onBack={props.onBack}>
-          <HistoryButtons editor={props.editor} />
+          <UndoRedoButtons editor={props.editor} />
           <Button label="Save" size="small" onPress={props.onSave} />
         </Header>
       }
@@ -72,7 +72,7 @@ export function SideLayout(props: BoardLayoutProps): ReactElement {
       <View style={styles.sidePanel}>
         <View style={styles.row}>
           <IconButton icon="back" label="Back" testID="header-back" onPress={props.onBack} />
-          <HistoryButtons editor={props.editor} />
+          <UndoRedoButtons editor={props.editor} />
         </View>
         {props.options}
         <Button label="Save" size="small" onPress={props.onSave} />

@@ -55,17 +55,15 @@ export function TacticActions({
           isBusy={isExporting}
           onPress={onExport}
         />
-        <ListRow label="Rename" icon="rename" onPress={() => setIsRenaming(true)} />
-        <ListRow label="Duplicate" icon="duplicate" onPress={saveCopy} />
-        <ListRow label="Delete" icon="delete" isDestructive onPress={onDelete} />
-      </ListGroup>
-      <ListGroup>
         <ListRow
           label="Share as file"
           icon="file"
           isBusy={isSharing}
           onPress={() => shareTacticFile(tactic)}
         />
+        <ListRow label="Rename" icon="rename" onPress={() => setIsRenaming(true)} />
+        <ListRow label="Duplicate" icon="duplicate" onPress={saveCopy} />
+        <ListRow label="Delete" icon="delete" isDestructive onPress={onDelete} />
       </ListGroup>
       {isRenaming && (
         <TacticNameSheet

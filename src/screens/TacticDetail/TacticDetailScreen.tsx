@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, Header, LoadingState, Screen } from '../../design-system';
+import { Button, EmptyState, Header, Screen } from '../../design-system';
 import type { Tactic } from '../../domain/tactic/schema';
-import { useLaunchStore, useTacticStore } from '../../state/hooks';
+import { useTacticStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { useDeleteTactic } from '../shared/tactic/useDeleteTactic';
 import { TacticDetail } from './TacticDetail';
@@ -12,9 +12,8 @@ export function TacticDetailScreen({
 }: ScreenProps<'TacticDetail'>): ReactElement {
   const { tacticId } = route.params;
   const storedTactic = useTacticStore(state => state.tacticsById.get(tacticId));
-  const isHistoryLoaded = useLaunchStore(state => state.isHistoryLoaded);
   const deleteTactic = useDeleteTactic();
-  // The screen keeps showing a deleted tactic while it slides away.
+  // The screen keeps showing a deleted tactic during its exit transition.
   const [deletedTactic, setDeletedTactic] = useState<Tactic | null>(null);
   const tactic = storedTactic ?? deletedTactic;
 
@@ -26,17 +25,13 @@ export function TacticDetailScreen({
   if (!tactic) {
     return (
       <Screen isScrollable header={<Header title="Tactic" onBack={navigation.goBack} />}>
-        {isHistoryLoaded ? (
-          <EmptyState
-            icon="search"
-            title="Tactic not found"
-            message="It is no longer on this device."
-          >
-            <Button label="Go back" onPress={navigation.goBack} />
-          </EmptyState>
-        ) : (
-          <LoadingState label="Opening tactic…" />
-        )}
+        <EmptyState
+          icon="search"
+          title="Tactic not found"
+          message="It is no longer on this device."
+        >
+          <Button label="Go back" onPress={navigation.goBack} />
+        </EmptyState>
       </Screen>
     );
   }

@@ -9,7 +9,7 @@ const CONTROLS_HEIGHT = sizes.touchTarget + spacing.md;
 /** The title, the edit button, the gaps and a row and a half of actions, which shows that more follow. */
 const PHONE_RESERVED_HEIGHT = 212;
 /** The same with every row of actions. */
-const TABLET_RESERVED_HEIGHT = 440;
+const TABLET_RESERVED_HEIGHT = 426;
 /** The preview leaves the orientation of the tactic only to become larger by this factor. */
 const MIN_ROTATION_GAIN = 1.25;
 

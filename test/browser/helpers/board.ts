@@ -18,11 +18,11 @@ export interface PitchPosition {
 }
 
 /** Longer than the glide of a token and than the entrance of a sheet. */
-const SETTLE_DELAY_MS = 400;
+const ANIMATION_DELAY_MS = 400;
 const LONG_PRESS_HOLD_MS = 800;
 
 export function waitForMotion(page: Page) {
-  return page.waitForTimeout(SETTLE_DELAY_MS);
+  return page.waitForTimeout(ANIMATION_DELAY_MS);
 }
 
 export async function openBoard(page: Page) {

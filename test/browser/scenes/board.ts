@@ -9,6 +9,7 @@ import {
   tapControls,
 } from '../helpers/board';
 import type { Scene } from '../helpers/scenes';
+import { openTactic } from '../helpers/tactic';
 import { getByTestId, getControl } from '../helpers/touch';
 
 /** Opens a new board, taps the named controls, then runs finishScene. */
@@ -29,6 +30,13 @@ function createBoardScene(
 
 function holdStriker(page: Page) {
   return holdPiece(getByTestId(page, 'token-home-9'));
+}
+
+/** Waits for the debounced write of the draft, relaunches at url and opens the board. */
+async function reopenWithDraft(page: Page, url: string) {
+  await page.waitForTimeout(700);
+  await page.goto(url);
+  await page.getByTestId('open-board').tap();
 }
 
 export const scenes: Scene[] = [
@@ -82,10 +90,27 @@ export const scenes: Scene[] = [
   ),
   createBoardScene('discard-dialog', ['+ Token', 'Back']),
   createBoardScene('restore-dialog', ['More', 'Free kick'], async page => {
-    // Longer than the debounce of the draft.
-    await page.waitForTimeout(700);
-    await page.reload();
-    await page.getByTestId('open-board').tap();
+    await reopenWithDraft(page, page.url());
     await page.getByText('Restore unsaved board?').waitFor();
   }),
+  {
+    name: 'loading',
+    query: 'sample=season',
+    async open(page) {
+      await openTactic(page, 'Corner A');
+      await tapControls(page, 'Edit on board', '+ Token');
+      await reopenWithDraft(page, `${page.url()}&storage=history-loading`);
+      await page.getByText('Opening your board').waitFor();
+    },
+  },
+  {
+    name: 'save-failed',
+    query: 'storage=error',
+    async open(page) {
+      await openBoard(page);
+      await tapControls(page, 'Save');
+      await getByTestId(page, 'tactic-name-input').fill('Corner A');
+      await tapControls(page, 'Save');
+    },
+  },
 ];

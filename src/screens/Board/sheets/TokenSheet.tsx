@@ -1,7 +1,15 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PlayerPicker } from '../../../components/squad/PlayerPicker';
-import { Field, SegmentedControl, Sheet, spacing, Text, TextField } from '../../../design-system';
+import {
+  Field,
+  SegmentedControl,
+  Sheet,
+  spacing,
+  Text,
+  TextField,
+  useWindowLayout,
+} from '../../../design-system';
 import { getTokenName } from '../../../domain/board/describePiece';
 import type { Token } from '../../../domain/board/schema';
 import { parseTokenText, removeToken, updateToken } from '../../../domain/board/tokens';
@@ -19,6 +27,7 @@ interface TokenSheetProps {
 }
 
 export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactElement {
+  const { isLandscape } = useWindowLayout();
   const squadPlayers = useSquadStore(state => state.record.players);
   const initialNumberInput = String(token.number ?? '');
   const initialLabelInput = token.label ?? '';
@@ -51,6 +60,17 @@ export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactEl
       onEdit(board => updateToken(board, token.id, { ...value, team, player }));
     }
   }
+
+  const teamField = (
+    <Field label="Team">
+      <SegmentedControl<Team>
+        label="Team"
+        segments={TEAM_SEGMENTS}
+        value={team}
+        onChange={setTeam}
+      />
+    </Field>
+  );
 
   return (
     <Sheet
@@ -90,15 +110,9 @@ export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactEl
           onChangeText={setLabelInput}
           onSubmitEditing={submitToken}
         />
+        {isLandscape && <View style={styles.field}>{teamField}</View>}
       </View>
-      <Field label="Team">
-        <SegmentedControl<Team>
-          label="Team"
-          segments={TEAM_SEGMENTS}
-          value={team}
-          onChange={setTeam}
-        />
-      </Field>
+      {!isLandscape && teamField}
       {players.length > 0 ? (
         <PlayerPicker
           label="Squad player"
