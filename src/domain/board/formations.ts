@@ -1,6 +1,6 @@
 import type { Team } from '../shared/schema';
 import type { TeamSize } from './schema';
-import { convertFromMetres, GOALKEEPER_ROLE, orientForTeam, type Slot } from './slots';
+import { convertFromMetres, orientForTeam, type Slot } from './slots';
 
 export interface Formation {
   /** Unique across team sizes, so that a name alone identifies a formation. */
@@ -38,6 +38,7 @@ export const FORMATIONS: Formation[] = [
   { name: '2-1', teamSize: 3, lines: [[7, 2], [9]] },
 ];
 
+const GOALKEEPER_ROLE = 1;
 const MIN_TEAM_SIZE_WITH_GOALKEEPER = 5;
 const GOALKEEPER_DISTANCE_METRES = 5;
 const DEFENCE_DISTANCE_METRES = 18;
@@ -63,10 +64,6 @@ export function resolveFormation(name: string, teamSize: TeamSize): Formation {
   return formation?.teamSize === teamSize ? formation : getDefaultFormation(teamSize);
 }
 
-export function hasGoalkeeper(teamSize: TeamSize): boolean {
-  return teamSize >= MIN_TEAM_SIZE_WITH_GOALKEEPER;
-}
-
 function createLineSlots(roles: number[], distanceMetres: number): Slot[] {
   const spacing = LINE_SPACING_METRES[roles.length] ?? 0;
   return roles.map((role, index) => ({
@@ -78,7 +75,7 @@ function createLineSlots(roles: number[], distanceMetres: number): Slot[] {
 /** Returns the slots of formation in the half of team, ordered by role. */
 export function getFormationSlots({ teamSize, lines }: Formation, team: Team): Slot[] {
   const lineGap = (ATTACK_DISTANCE_METRES - DEFENCE_DISTANCE_METRES) / (lines.length - 1);
-  const goalkeeperRoles = hasGoalkeeper(teamSize) ? [GOALKEEPER_ROLE] : [];
+  const goalkeeperRoles = teamSize >= MIN_TEAM_SIZE_WITH_GOALKEEPER ? [GOALKEEPER_ROLE] : [];
   return [
     ...createLineSlots(goalkeeperRoles, GOALKEEPER_DISTANCE_METRES),
     ...lines.flatMap((roles, index) =>

@@ -8,8 +8,6 @@ export interface Slot extends PitchPoint {
   role: number;
 }
 
-export const GOALKEEPER_ROLE = 1;
-
 /** Converts metres from the home goal line and metres to the right of the centre spot. */
 export function convertFromMetres(distance: number, offset: number): PitchPoint {
   return roundPitchPoint(convertToPitchPoint({ x: distance, y: PITCH_WIDTH_METRES / 2 + offset }));

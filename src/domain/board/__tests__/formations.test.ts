@@ -179,6 +179,17 @@ describe.each(SET_PLAYS)('the %s starter', setPlay => {
 });
 
 describe('applySetPlay', () => {
+  it.each(TEAM_SIZES)('has 2 receivers within 35 m of a goal kick at %i a side', teamSize => {
+    const board = applySetPlay(createBoard(listFormations(teamSize)[0].name), 0, 'goal-kick');
+
+    const receivers = board.tokens.filter(token => {
+      const distance = getMetresBetween(token, board.items[0]);
+      return token.team === 'home' && distance > 5 && distance < 35;
+    });
+
+    expect(receivers.length).toBeGreaterThanOrEqual(2);
+  });
+
   it('moves the existing ball', () => {
     const board = addItem(createBoard('4-4-2'), 0, { kind: 'ball' });
 
