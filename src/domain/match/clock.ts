@@ -1,4 +1,4 @@
-import { clearMinutes, limitSubstitutionTimes } from '../lineup/minutes';
+import { clearMinutes } from '../lineup/minutes';
 import type { IntegerRange } from '../text/fields';
 import { getPeriod, getPeriodLengthMinutes, isExtraTimePeriod } from './periods';
 import { PERIODS, type Match, type Period } from './schema';
@@ -81,6 +81,32 @@ export function resetClock(match: Match): Match {
 }
 
 /**
+ * Adds adjustmentMs at the end of period. Substitutions from that end on move by adjustmentMs, and
+ * those in a removed interval move to its start, so minutes played in other periods do not change.
+ */
+function adjustPeriod(match: Match, period: Period, adjustmentMs: number): Match {
+  const { elapsedMs, periodElapsedMs, lineup } = match;
+  const periodEndMs = PERIODS.slice(0, PERIODS.indexOf(period) + 1).reduce(
+    (totalMs, includedPeriod) => totalMs + periodElapsedMs[includedPeriod],
+    0,
+  );
+  const adjustTime = (timeMs: number): number =>
+    timeMs >= periodEndMs ? timeMs + adjustmentMs : Math.min(timeMs, periodEndMs + adjustmentMs);
+  return {
+    ...match,
+    elapsedMs: elapsedMs + adjustmentMs,
+    periodElapsedMs: { ...periodElapsedMs, [period]: periodElapsedMs[period] + adjustmentMs },
+    lineup: lineup && {
+      ...lineup,
+      substitutions: lineup.substitutions.map(substitution => ({
+        ...substitution,
+        elapsedMs: adjustTime(substitution.elapsedMs),
+      })),
+    },
+  };
+}
+
+/**
  * Corrects the clock to read elapsedMs at nowMs; a live match keeps running. The difference is
  * applied to period. A reduction that exceeds its time continues in the other periods, last first.
  */
@@ -90,17 +116,14 @@ export function setElapsedMs(
   nowMs: number,
   period: Period = getPeriod(match),
 ): Match {
-  const foldedMatch = foldRunningTime(match, nowMs);
-  const periodElapsedMs = { ...foldedMatch.periodElapsedMs };
   const otherPeriods = PERIODS.filter(otherPeriod => otherPeriod !== period).reverse();
-  let remainingMs = elapsedMs - foldedMatch.elapsedMs;
+  let correctedMatch = foldRunningTime(match, nowMs);
   for (const adjustedPeriod of [period, ...otherPeriods]) {
-    const adjustmentMs = Math.max(remainingMs, -periodElapsedMs[adjustedPeriod]);
-    periodElapsedMs[adjustedPeriod] += adjustmentMs;
-    remainingMs -= adjustmentMs;
+    const remainingMs = elapsedMs - correctedMatch.elapsedMs;
+    const adjustmentMs = Math.max(remainingMs, -correctedMatch.periodElapsedMs[adjustedPeriod]);
+    correctedMatch = adjustPeriod(correctedMatch, adjustedPeriod, adjustmentMs);
   }
-  const lineup = match.lineup && limitSubstitutionTimes(match.lineup, elapsedMs);
-  return { ...foldedMatch, elapsedMs, periodElapsedMs, lineup };
+  return { ...correctedMatch, elapsedMs };
 }
 
 /** Selects the period to which time accrues from nowMs. The elapsed time does not change. */

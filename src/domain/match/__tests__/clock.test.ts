@@ -1,3 +1,4 @@
+import { createLineupFixture, createSubstitutionFixture } from '../../../../test/fixtures/lineup';
 import { createMatchFixture } from '../../../../test/fixtures/records';
 import { createGoalFixture } from '../../../../test/fixtures/matchEvents';
 import {
@@ -16,15 +17,13 @@ import {
 
 const liveMatch = createMatchFixture({ status: 'live', elapsedMs: 5_000, runningSince: 100_000 });
 
-const lineup = {
-  team: 'home' as const,
-  players: [
-    { id: 'maya', name: 'Maya', number: 1 },
-    { id: 'ruby', name: 'Ruby', number: 9 },
-  ],
-  starterIds: ['maya'],
-  substitutions: [{ elapsedMs: 600_000, outgoingPlayerId: 'maya', incomingPlayerId: 'ruby' }],
-};
+/** Returns a line-up in which Ava replaces Ruby after substitutionMinutes. */
+function createLineup(substitutionMinutes: number) {
+  return createLineupFixture({
+    starterIds: ['ruby'],
+    substitutions: [createSubstitutionFixture(substitutionMinutes, 'ruby', 'ava')],
+  });
+}
 
 describe('getElapsedMs', () => {
   it('adds the running interval of a live match', () => {
@@ -94,9 +93,9 @@ describe('resetClock', () => {
   });
 
   it('clears minutes played', () => {
-    const match = createMatchFixture({ elapsedMs: 900_000, lineup });
+    const match = createMatchFixture({ elapsedMs: 900_000, lineup: createLineup(10) });
 
-    expect(resetClock(match).lineup).toMatchObject({ starterIds: ['ruby'], substitutions: [] });
+    expect(resetClock(match).lineup).toMatchObject({ starterIds: ['ava'], substitutions: [] });
   });
 });
 
@@ -158,9 +157,32 @@ describe('setElapsedMs', () => {
   });
 
   it('limits substitution times to the corrected time', () => {
-    const match = setElapsedMs(createMatchFixture({ elapsedMs: 900_000, lineup }), 300_000, 0);
+    const match = createMatchFixture({ elapsedMs: 900_000, lineup: createLineup(10) });
 
-    expect(match.lineup?.substitutions[0].elapsedMs).toBe(300_000);
+    expect(setElapsedMs(match, 300_000, 0).lineup?.substitutions[0].elapsedMs).toBe(300_000);
+  });
+
+  it.each([
+    [10, 600_000],
+    [50, 2_700_000],
+    [61, 2_760_000],
+  ])(
+    'moves a substitution at %i min to %i ms when the 1st half is cut from 60 to 45 min',
+    (substitutionMinutes, expectedMs) => {
+      const match = { ...secondHalfMatch, lineup: createLineup(substitutionMinutes) };
+
+      const { lineup } = setElapsedMs(match, 2_820_000, 0, '1');
+
+      expect(lineup?.substitutions[0].elapsedMs).toBe(expectedMs);
+    },
+  );
+
+  it('keeps a half-time substitution at half-time when the 1st half is extended', () => {
+    const match = { ...secondHalfMatch, lineup: createLineup(60) };
+
+    const { lineup } = setElapsedMs(match, 3_840_000, 0, '1');
+
+    expect(lineup?.substitutions[0].elapsedMs).toBe(3_720_000);
   });
 });
 
