@@ -44,13 +44,9 @@ export function addGoal(match: Match, team: Team, eventId: string, nowMs: number
   return replaceScore(match, team, score + 1, [...match.events, goal]);
 }
 
-/** Returns the goals that setScore removes for this score: team's most recently recorded ones. */
-export function getDroppedGoals(match: Match, team: Team, score: number): Goal[] {
-  return getGoals(match, team).slice(score);
-}
-
+/** Removes the most recently recorded goals of team that exceed score. */
 function lowerScore(match: Match, team: Team, score: number): Match {
-  const droppedGoals = new Set<MatchEvent>(getDroppedGoals(match, team, score));
+  const droppedGoals = new Set<MatchEvent>(getGoals(match, team).slice(score));
   const events = match.events.filter(event => !droppedGoals.has(event));
   return replaceScore(match, team, score, events);
 }
@@ -63,7 +59,7 @@ export function removeLatestGoal(match: Match, team: Team): Match {
 
 /**
  * Sets team's score, which must be in SCORE_RANGE, and keeps the timeline consistent: a lower
- * score removes getDroppedGoals, and a higher score adds goals whose time is unknown.
+ * score removes the latest goals, and a higher score adds goals whose time is unknown.
  */
 export function setScore(match: Match, team: Team, score: number, createId: () => string): Match {
   const addedCount = score - getScore(match, team);

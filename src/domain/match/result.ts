@@ -46,16 +46,16 @@ function hasEndedInExtraTime(match: Match): boolean {
 }
 
 /**
- * Returns the words that follow the score, or null if there are none: "half-time 3–0" or
- * "after extra time, 4–2 on penalties".
+ * Returns the words that follow the score, or null if there are none: "half-time 3–0",
+ * "3–4 on penalties, half-time 1–0" or "after extra time, 4–2 on penalties".
  */
 export function formatResultNote(match: Match): string | null {
   const halfTimeScore = getHalfTimeScore(match);
-  const periodNote = hasEndedInExtraTime(match)
-    ? 'after extra time'
-    : halfTimeScore && `half-time ${formatScore(halfTimeScore)}`;
-  const notes = [periodNote, formatShootOutResult(match)].filter(note => note !== null);
-  return notes.length === 0 ? null : notes.join(', ');
+  const shootOutResult = formatShootOutResult(match);
+  const notes = hasEndedInExtraTime(match)
+    ? ['after extra time', shootOutResult]
+    : [shootOutResult, halfTimeScore && `half-time ${formatScore(halfTimeScore)}`];
+  return notes.filter(note => note !== null).join(', ') || null;
 }
 
 /** Returns for example "6–2, half-time 3–0" or "1–1 after extra time, 4–2 on penalties". */

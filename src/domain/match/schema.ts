@@ -23,13 +23,13 @@ export const periodLengthMinutesSchema = createIntegerSchema(PERIOD_LENGTH_MINUT
 const scoreSchema = createIntegerSchema(SCORE_RANGE);
 
 /** minute is 1-based and counts from the start of period, so 45+2′ is period "1", minute 47. */
-export const matchTimeSchema = v.object({
+const matchTimeSchema = v.object({
   period: v.picklist(PERIODS),
   minute: v.pipe(v.number(), v.integer(), v.minValue(1)),
 });
 
 /** A copy of a name. playerId is null for a typed name that is not a squad player. */
-export const participantSchema = v.object({
+const participantSchema = v.object({
   playerId: v.nullable(idSchema),
   name: playerNameSchema,
 });
@@ -43,7 +43,7 @@ const eventEntries = {
   player: v.nullable(participantSchema),
 };
 
-export const matchEventSchema = v.variant('type', [
+const matchEventSchema = v.variant('type', [
   v.object({
     ...eventEntries,
     type: v.literal('goal'),

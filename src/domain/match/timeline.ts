@@ -11,6 +11,7 @@ export interface TimelineEntry {
   score: Score;
 }
 
+const NO_SCORER_KEY = '';
 const GOAL_KIND_SUFFIXES: Record<GoalKind, string> = {
   regular: '',
   penalty: '(pen)',
@@ -47,7 +48,7 @@ export function formatGoal(goal: Goal, lengths: PeriodLengths): string {
 /** Returns a key that is equal for the goals of one scorer, and for goals without a scorer. */
 function getScorerKey({ player, goalKind }: Goal): string {
   if (player === null) {
-    return '';
+    return NO_SCORER_KEY;
   }
   return `${goalKind === 'own-goal'}:${player.playerId ?? createSearchKey(player.name)}`;
 }
@@ -59,17 +60,30 @@ function formatScorerSummary(goals: Goal[], lengths: PeriodLengths): string {
   return [name, goalCount, times.join(' ')].filter(Boolean).join(' ');
 }
 
+/** A clock that was never started gives every goal minute 1, which is not its real time. */
+function omitUnmeasuredTime(goal: Goal, match: Match): Goal {
+  const hasClockRun = match.status === 'live' || match.elapsedMs > 0;
+  return !hasClockRun && goal.time?.minute === 1 ? { ...goal, time: null } : goal;
+}
+
 /**
- * Returns one line per scorer of team, ordered by first goal: "Ruby 12′ 60′ (pen)". Goals without
- * a scorer share one line of minutes, and a scorer with untimed goals gets a count: "Ava ×2".
+ * Returns one line per scorer of team, ordered by first goal: "Ruby 12′ 60′ (pen)". A scorer with
+ * untimed goals gets a count: "Ava ×2". Goals without a scorer share one line of minutes, which is
+ * first because after a name it would read as that player's.
  */
 export function getScorerSummaries(match: Match, team: Team): string[] {
-  const goalsByScorer = new Map<string, Goal[]>();
+  const goalsByScorer = new Map<string, Goal[]>([[NO_SCORER_KEY, []]]);
   for (const goal of sortEvents(getGoals(match, team))) {
     const scorerKey = getScorerKey(goal);
-    goalsByScorer.set(scorerKey, [...(goalsByScorer.get(scorerKey) ?? []), goal]);
+    const earlierGoals = goalsByScorer.get(scorerKey) ?? [];
+    goalsByScorer.set(scorerKey, [...earlierGoals, omitUnmeasuredTime(goal, match)]);
   }
   return Array.from(goalsByScorer.values(), goals => formatScorerSummary(goals, match)).filter(
     summary => summary !== '',
   );
+}
+
+/** Joins summaries into one paragraph. A no-break space keeps each name with its first minute. */
+export function joinScorerSummaries(summaries: string[]): string {
+  return summaries.map(summary => summary.replace(/ (?=[\d+]+′)/, '\u00a0')).join(' · ');
 }

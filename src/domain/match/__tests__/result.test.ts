@@ -36,3 +36,12 @@ it('formats the title with the score between the names', () => {
 it('does not say "after extra time" while extra time is in progress', () => {
   expect(formatResult(createMatchFixture({ half: 'ET' }))).toBe('0–0, half-time 0–0');
 });
+
+it('states the shoot-out before the half-time score', () => {
+  const match = createMatchFixture({
+    half: '2',
+    shootOutKicks: [{ team: 'away', isScored: true }],
+  });
+
+  expect(formatResult(match)).toBe('0–0, 0–1 on penalties, half-time 0–0');
+});

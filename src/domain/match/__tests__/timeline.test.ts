@@ -2,7 +2,7 @@ import { createCardFixture, createGoalFixture } from '../../../../test/fixtures/
 import { createMatchFixture } from '../../../../test/fixtures/records';
 import { formatScore } from '../result';
 import type { Goal } from '../schema';
-import { getScorerSummaries, getTimeline } from '../timeline';
+import { getScorerSummaries, getTimeline, joinScorerSummaries } from '../timeline';
 
 const ruby = { playerId: 'ruby', name: 'Ruby' };
 
@@ -70,7 +70,31 @@ describe('getScorerSummaries', () => {
     ]);
   });
 
+  it('lists goals without a scorer first', () => {
+    expect(summarizeGoals({ player: ruby }, { time: { period: '1', minute: 34 } })).toEqual([
+      '34′',
+      'Ruby 12′',
+    ]);
+  });
+
+  it.each([
+    [0, 'Ruby'],
+    [30_000, 'Ruby 1′'],
+  ])('at an elapsedMs of %i shows a goal in minute 1 as "%s"', (elapsedMs, expectedSummary) => {
+    const events = [createGoalFixture({ player: ruby, time: { period: '1', minute: 1 } })];
+
+    expect(getScorerSummaries(createMatchFixture({ elapsedMs, events }), 'home')).toEqual([
+      expectedSummary,
+    ]);
+  });
+
   it('omits a goal with neither scorer nor minute', () => {
     expect(summarizeGoals({ time: null })).toEqual([]);
   });
+});
+
+it('joins each scorer to the first minute with a no-break space', () => {
+  expect(joinScorerSummaries(['Mia Lee 4′ 44′', 'Ava 45+1′'])).toBe(
+    'Mia Lee\u00a04′ 44′ · Ava\u00a045+1′',
+  );
 });
