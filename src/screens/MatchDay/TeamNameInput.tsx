@@ -1,10 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { LONG_NAME_LENGTH } from '../../components/match/ScoreLine';
+import { TextInput, View } from 'react-native';
 import {
   createThemedStyles,
   fontFamilies,
-  Icon,
   radii,
   sizes,
   spacing,
@@ -12,13 +10,11 @@ import {
   Text,
   useAnnouncement,
   useTheme,
+  useWindowLayout,
 } from '../../design-system';
 import { TEAM_NAME_MAX_LENGTH, type Team } from '../../domain/shared/schema';
 import { parseName } from '../../domain/text/fields';
-import { countCharacters } from '../../domain/text/text';
-
-const LONG_NAME_FONT_SCALE = 0.85;
-const MAX_FONT_SCALE = 1.3;
+import { MAX_NAME_FONT_SCALE, TeamNameLabel } from './TeamNameLabel';
 
 interface TeamNameInputProps {
   team: Team;
@@ -40,12 +36,8 @@ export function TeamNameInput({
   // Null while the field shows the stored name.
   const [draft, setDraft] = useState<string | null>(null);
   const error = draft === null ? null : parseName(draft, TEAM_NAME_MAX_LENGTH).error;
-  const isLongName = countCharacters(name) > LONG_NAME_LENGTH;
-
-  const longNameStyle = {
-    fontFamily: fontFamilies.condensed,
-    fontSize: fontSize * LONG_NAME_FONT_SCALE,
-  };
+  const { fontScale } = useWindowLayout();
+  const twoLineHeight = fontSize * 2.2 * Math.min(fontScale, MAX_NAME_FONT_SCALE);
   useAnnouncement(error);
 
   function changeText(text: string): void {
@@ -75,12 +67,12 @@ export function TeamNameInput({
           autoCorrect={false}
           disableFullscreenUI
           keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
           returnKeyType="done"
           selectTextOnFocus
           style={[
             styles.input,
-            { fontSize, minHeight: Math.max(sizes.touchTarget, fontSize * 2.2) },
+            { fontSize, minHeight: Math.max(sizes.touchTarget, twoLineHeight) },
           ]}
           testID={`${team}-name-input`}
           onChangeText={changeText}
@@ -88,23 +80,7 @@ export function TeamNameInput({
           onBlur={endEditing}
         />
         {/* A TextInput cannot wrap or truncate, so this label covers it outside of editing. */}
-        {draft === null && (
-          <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
-            <Text
-              variant="rowTitle"
-              color="onScorePanel"
-              align="center"
-              numberOfLines={2}
-              adjustsFontSizeToFit
-              minimumFontScale={0.75}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={[styles.name, isLongName ? longNameStyle : { fontSize }]}
-            >
-              {name}
-            </Text>
-            <Icon name="edit" size={15} color="onScorePanelSubdued" />
-          </View>
-        )}
+        {draft === null && <TeamNameLabel name={name} fontSize={fontSize} />}
       </View>
       <View style={[styles.underline, { backgroundColor: teamAccentColors[team] }]} />
       {error !== null && (
@@ -113,7 +89,6 @@ export function TeamNameInput({
           color="negativeOnScorePanel"
           align="center"
           role="alert"
-
           style={styles.error}
         >
           {error}
@@ -130,15 +105,6 @@ const useStyles = createThemedStyles(colors => ({
     color: colors.onScorePanel,
     textAlign: 'center',
   },
-  cover: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: 6,
-    backgroundColor: colors.scorePanel,
-    pointerEvents: 'none',
-  },
-  name: { flexShrink: 1 },
   underline: { height: 3, borderRadius: radii.pill },
   error: { paddingTop: spacing.xs },
 }));

@@ -1,15 +1,22 @@
-import { type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardView } from '../../components/board';
+import { fitName, type NameFit } from '../../components/match/fitName';
 import { useTheme, teamAccentColors, Text, type TextProps } from '../../design-system';
 import type { Step } from '../../domain/board/schema';
 import { createProjection } from '../../domain/geometry/projection';
 import type { ResultCardContent, ResultCardTeam } from '../../domain/history/resultCard';
-import type { Team } from '../../domain/shared/schema';
+import { joinScorerSummaries } from '../../domain/match/timeline';
+import { TEAMS, type Team } from '../../domain/shared/schema';
 import { countCharacters } from '../../domain/text/text';
 
 /** The side of the square card, in design points. */
 export const RESULT_CARD_SIZE = 540;
+
+/** The width that a team's name shares with its score, and the width of one digit of the score. */
+const NAME_AND_SCORE_WIDTH = 374;
+const SCORE_DIGIT_WIDTH = 50;
+const UPPERCASE_CHARACTER_WIDTH_EM = 0.54;
 
 const EMPTY_STEP: Step = { tokens: [], strokes: [], items: [] };
 
@@ -27,13 +34,23 @@ function CardText({
   return <Text allowFontScaling={false} style={[sizeStyle, style]} {...textProps} />;
 }
 
-/** A captured view cannot measure its text, so the size follows the longer name's length. */
-function getNameFontSize({ home, away }: ResultCardContent): number {
-  const length = Math.max(countCharacters(home.name), countCharacters(away.name));
-  if (length <= 10) {
+/** Returns the largest font size at which two rows with name and its scorers fit the card. */
+function getMaxNameFontSize(name: string): number {
+  const length = countCharacters(name);
+  if (length <= 9) {
     return 60;
   }
-  return length <= 15 ? 44 : 32;
+  return length <= 13 ? 44 : 32;
+}
+
+/** A captured view cannot measure its text, so the sizes are estimated from the name's length. */
+function fitTeamName({ name, score }: ResultCardTeam): NameFit {
+  return fitName(name, {
+    width: NAME_AND_SCORE_WIDTH - SCORE_DIGIT_WIDTH * String(score ?? '').length,
+    characterWidthEm: UPPERCASE_CHARACTER_WIDTH_EM,
+    minFontSize: 24,
+    maxFontSize: getMaxNameFontSize(name),
+  });
 }
 
 interface TeamRowProps extends ScaledProps {
@@ -54,7 +71,7 @@ function TeamRow({ team, content, nameFontSize, scale }: TeamRowProps): ReactEle
           color="onScorePanel"
           align="left"
           fontSize={nameFontSize * scale}
-          numberOfLines={2}
+          numberOfLines={fitTeamName(content).numberOfLines}
         >
           {content.name}
         </CardText>
@@ -65,7 +82,7 @@ function TeamRow({ team, content, nameFontSize, scale }: TeamRowProps): ReactEle
             fontSize={18 * scale}
             numberOfLines={3}
           >
-            {content.scorers.join(' · ')}
+            {joinScorerSummaries(content.scorers)}
           </CardText>
         )}
       </View>
@@ -85,7 +102,7 @@ export function ResultCard({
 }: ScaledProps & { content: ResultCardContent }): ReactElement {
   const { colors } = useTheme();
   const size = RESULT_CARD_SIZE * scale;
-  const nameFontSize = getNameFontSize(content);
+  const nameFontSize = Math.min(...TEAMS.map(team => fitTeamName(content[team]).fontSize));
   const stripStyle = [styles.strip, { paddingHorizontal: 24 * scale, height: 52 * scale }];
   const dividerStyle = [
     styles.fill,
