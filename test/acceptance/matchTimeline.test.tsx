@@ -119,6 +119,14 @@ describe('event sheet', () => {
     expect(screen.getByLabelText('Save')).toBeDisabled();
   });
 
+  it('states the resulting score before a goal is deleted', async () => {
+    await openGoal();
+
+    await pressControl('Delete');
+
+    expect(screen.getByText('The score becomes 0–0.')).toBeOnTheScreen();
+  });
+
   it('lowers the score when the goal is deleted', async () => {
     await openGoal();
 

@@ -72,7 +72,7 @@ describe('result card', () => {
 
     await shareCard();
 
-    expect(screen.getByText('Could not share the card. Try again.')).toBeOnTheScreen();
+    expect(screen.getByText('Couldn’t share the card. Try again.')).toBeOnTheScreen();
     expect(shareSheet.shareFiles).not.toHaveBeenCalled();
   });
 });

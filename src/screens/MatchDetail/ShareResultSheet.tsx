@@ -68,7 +68,7 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
       });
       onClose();
     } catch {
-      showToast({ tone: 'error', message: 'Could not share the card. Try again.' });
+      showToast({ tone: 'error', message: 'Couldn’t share the card. Try again.' });
     } finally {
       setIsSharing(false);
     }

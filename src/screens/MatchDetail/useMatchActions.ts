@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DISCARD_CHANGES_REQUEST, showToast, useChoice } from '../../design-system';
+import { DISCARD_CHANGES_REQUEST, showToast, useChoice, useConfirm } from '../../design-system';
 import { isUnfinished } from '../../domain/match/match';
 import { useReopenMatch } from '../shared/match/useReopenMatch';
 import type { MatchForm } from './useMatchForm';
@@ -16,6 +16,7 @@ export interface MatchActions {
 export function useMatchActions(form: MatchForm): MatchActions {
   const navigation = useNavigation();
   const requestChoice = useChoice();
+  const requestConfirmation = useConfirm();
   const reopenMatch = useReopenMatch();
   const [isSaving, setIsSaving] = useState(false);
 
@@ -31,17 +32,20 @@ export function useMatchActions(form: MatchForm): MatchActions {
     }
   }
 
-  /** Offers to save the edits before leaving. Resolves with false if the user keeps editing. */
+  /** Offers to save valid edits before leaving. Resolves with false if the user keeps editing. */
   async function confirmLeaving(): Promise<boolean> {
-    const { title, message, confirmLabel, cancelLabel } = DISCARD_CHANGES_REQUEST;
-    const discardOption = {
-      value: 'discard',
-      label: confirmLabel,
-      variant: 'destructive',
-    } as const;
-    const saveOption = { value: 'save', label: 'Save changes', variant: 'primary' } as const;
-    const options = form.isValid ? [discardOption, saveOption] : [discardOption];
-    const choice = await requestChoice({ title, message, options, cancelLabel });
+    if (!form.isValid) {
+      return requestConfirmation(DISCARD_CHANGES_REQUEST);
+    }
+    const choice = await requestChoice({
+      title: 'Save your changes first?',
+      message: form.removalNotice ?? undefined,
+      options: [
+        { value: 'save', label: 'Save changes', variant: 'primary' },
+        { value: 'discard', label: 'Discard', variant: 'secondaryDestructive' },
+      ],
+      cancelLabel: DISCARD_CHANGES_REQUEST.cancelLabel,
+    });
     if (choice === 'save') {
       form.saveEdits();
     }

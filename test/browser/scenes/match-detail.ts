@@ -53,6 +53,19 @@ export const scenes: Scene[] = [
     await lowerScore(page);
     await tapControl(page, 'Resume match');
   }),
+  createScene('delete-dialog', 'season', 1, page => tapControl(page, 'Delete')),
+  createScene('reopen-dialog', 'season', 1, page => tapControl(page, 'Reopen match')),
+  createScene('long-name', 'season', 1, page =>
+    getControl(page, 'Home team').fill('Northfield Juniors'),
+  ),
+  {
+    name: 'without-clock',
+    async open(page) {
+      for (const testID of ['open-match-day', 'home-score', 'match-finish', 'dialog-confirm']) {
+        await tapTestId(page, testID);
+      }
+    },
+  },
   createScene('share', 'season', 3, openShareSheet),
   createScene('share-longest-names', 'long', 1, openShareSheet),
   createScene('share-without-score', 'season', 3, async page => {

@@ -47,6 +47,7 @@ export const scenes: Scene[] = [
   { name: 'new', open: createTapSequence('open-match-day') },
   { name: 'live', query: SEASON, open: createTapSequence('resume-card') },
   { name: 'longest-names', query: LONG, open: createTapSequence('resume-card') },
+  { name: 'longest-resume-card', query: LONG },
   { name: 'full-timeline', query: LONG, open: openTimeline },
   {
     name: 'half-time',

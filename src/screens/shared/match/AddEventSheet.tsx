@@ -22,14 +22,12 @@ export function AddEventSheet({
           <ListRow
             key={type}
             label={CARD_LABELS[type]}
-
             trailing={<CardMark type={type} />}
             onPress={() => onSelectCard(type)}
           />
         ))}
         <ListRow
           label="Penalty shoot-out"
-
           trailing={<Icon name="ball" />}
           onPress={onSelectShootOut}
         />

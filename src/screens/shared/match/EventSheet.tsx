@@ -10,9 +10,10 @@ import {
   updateEventForm,
   type EventForm,
 } from '../../../domain/match/eventForm';
-import { getPlayerTeam, isGoal } from '../../../domain/match/events';
+import { getPlayerTeam, isGoal, removeEvent } from '../../../domain/match/events';
 import { getTeamName } from '../../../domain/match/match';
 import { formatMatchTimeExample } from '../../../domain/match/matchTime';
+import { formatScore, getMatchScore } from '../../../domain/match/result';
 import { CARD_TYPES, GOAL_KINDS, type Match, type MatchEvent } from '../../../domain/match/schema';
 import { TEAMS } from '../../../domain/shared/schema';
 import { findSquadTeam } from '../../../domain/squad/findSquadTeam';
@@ -32,7 +33,7 @@ interface EventSheetProps {
   onClose(): void;
 }
 
-/** Edits the kind, minute and players of a goal or card. */
+/** Edits the kind, players and minute of a goal or card. */
 export function EventSheet({
   match,
   squad,
@@ -58,9 +59,10 @@ export function EventSheet({
   }
 
   async function requestDeletion(): Promise<void> {
+    const remainingScore = getMatchScore(removeEvent(match, event.id));
     const isConfirmed = await requestConfirmation({
       title: isGoal(event) ? 'Delete this goal?' : 'Delete this card?',
-      message: isGoal(event) ? `The score of ${teamName} goes down by one.` : undefined,
+      message: isGoal(event) ? `The score becomes ${formatScore(remainingScore)}.` : undefined,
       confirmLabel: 'Delete',
       isDestructive: true,
     });
@@ -119,17 +121,6 @@ export function EventSheet({
           />
         </>
       )}
-      <TextField
-        label="Minute"
-        detail={`Such as ${formatMatchTimeExample(match)}`}
-        value={form.minute}
-        error={errors.minute}
-        // The number pads have no "+" for added time.
-        keyboardType="phone-pad"
-        selectTextOnFocus
-        testID="event-minute-input"
-        onChangeText={minute => changeForm({ minute })}
-      />
       <ParticipantField
         key={playerTeam}
         label={isGoal(event) ? scorerLabel : 'Player'}
@@ -153,6 +144,17 @@ export function EventSheet({
           onChange={assist => changeForm({ assist })}
         />
       )}
+      <TextField
+        label="Minute"
+        detail={`Such as ${formatMatchTimeExample(match)}`}
+        value={form.minute}
+        error={errors.minute}
+        // The number pads have no "+" for added time.
+        keyboardType="phone-pad"
+        selectTextOnFocus
+        testID="event-minute-input"
+        onChangeText={minute => changeForm({ minute })}
+      />
     </Sheet>
   );
 }

@@ -30,12 +30,10 @@ export function ParticipantField({
   testID,
   onChange,
 }: ParticipantFieldProps): ReactElement {
-  // A stored name can be missing from players: it was typed, or its player has left the squad.
-  const [isNameUnlisted] = useState(
-    value.name !== '' && !players.some(player => player.id === value.playerId),
-  );
   const hasPicker = players.length > 0;
   const isListedPlayer = players.some(player => player.id === value.playerId);
+  // A stored name can be missing from players: it was typed, or its player has left the squad.
+  const [isInitialNameUnlisted] = useState(value.name !== '' && !isListedPlayer);
 
   return (
     <>
@@ -51,7 +49,7 @@ export function ParticipantField({
           }
         />
       )}
-      {(!hasPicker || isNameUnlisted) && (
+      {(!hasPicker || isInitialNameUnlisted) && (
         <TextField
           label={hasPicker ? `${label}, not in the squad` : label}
           placeholder="Name or shirt number"
