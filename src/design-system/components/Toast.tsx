@@ -38,7 +38,10 @@ export function hideToast(): void {
 function ToastMessage({ message, tone, action }: ToastRequest): ReactElement {
   const styles = useStyles();
   return (
-    <View testID="toast" style={[styles.toast, !action && styles.passiveToast]}>
+    <View
+      testID="toast"
+      style={[styles.toast, tone === 'error' && styles.errorToast, !action && styles.passiveToast]}
+    >
       <Icon name={TONES[tone].icon} color={TONES[tone].color} />
       <Text variant="bodyStrong" color="onScorePanel" style={styles.message}>
         {message}
@@ -85,6 +88,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.scorePanel,
   },
+  errorToast: { borderColor: colors.negativeOnScorePanel },
   passiveToast: { pointerEvents: 'none' },
   message: { flexShrink: 1, paddingVertical: spacing.md, fontSize: 16 },
   action: { alignItems: 'center', justifyContent: 'center' },

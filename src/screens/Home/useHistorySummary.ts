@@ -13,5 +13,6 @@ export function useHistorySummary(): string {
     ...(tacticCount > 0 ? [formatCount(tacticCount, 'tactic')] : []),
     ...(matchCount > 0 ? [formatCount(matchCount, 'match', 'matches')] : []),
   ];
-  return counts.join(' · ') || 'Nothing saved yet';
+  // A no-break space keeps each number on the line of its noun.
+  return counts.map(count => count.replace(' ', '\u00a0')).join(' · ') || 'Nothing saved yet';
 }
