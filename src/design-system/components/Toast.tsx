@@ -43,7 +43,12 @@ function ToastMessage({ message, tone, action }: ToastRequest): ReactElement {
       style={[styles.toast, tone === 'error' && styles.errorToast, !action && styles.passiveToast]}
     >
       <Icon name={TONES[tone].icon} color={TONES[tone].color} />
-      <Text variant="bodyStrong" color="onScorePanel" style={styles.message}>
+      <Text
+        variant="bodyStrong"
+        color="onScorePanel"
+        maxFontSizeMultiplier={1.4}
+        style={styles.message}
+      >
         {message}
       </Text>
       {action && (
