@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radii, spacing, Text, useWindowLayout } from '../../design-system';
+import { createThemedStyles, radii, spacing, Text } from '../../design-system';
 import { getWholeMinutes } from '../../domain/lineup/getWholeMinutes';
 import { formatCount } from '../../domain/text/text';
-
-/** In points at the default text size. In a narrower window the name needs the width of the bar. */
-const MIN_WINDOW_WIDTH_FOR_BAR = 270;
+import { useHasLargeText } from './useHasLargeText';
 
 interface MinutesBarProps {
   playedMs: number;
@@ -21,8 +19,7 @@ export function describeMinutes(playedMs: number): string {
 /** A player's share of the match as a bar, followed by the minutes. */
 export function MinutesBar({ playedMs, elapsedMs }: MinutesBarProps): ReactElement {
   const styles = useStyles();
-  const { width, fontScale } = useWindowLayout();
-  const hasBar = width / fontScale >= MIN_WINDOW_WIDTH_FOR_BAR;
+  const hasBar = !useHasLargeText();
   const percentage = playedMs <= 0 ? 0 : Math.round(Math.min(1, playedMs / elapsedMs) * 100);
   return (
     <View style={[styles.container, hasBar && styles.containerWithBar]}>

@@ -6,6 +6,7 @@ import {
   type PlayerDetails,
   type PlayerFields,
 } from '../../domain/squad/playerForm';
+import { useHasLargeText } from './useHasLargeText';
 
 const EMPTY_FIELDS: PlayerFields = { name: '', number: '' };
 
@@ -33,6 +34,7 @@ export function PlayerSheet({
   onRemove,
   onClose,
 }: PlayerSheetProps): ReactElement {
+  const hasFieldRow = !useHasLargeText();
   const savedFields = initialFields ?? EMPTY_FIELDS;
   const [fields, setFields] = useState(savedFields);
   const nameInput = useRef<TextInput>(null);
@@ -79,7 +81,7 @@ export function PlayerSheet({
         </>
       }
     >
-      <View style={styles.fields}>
+      <View style={[styles.fields, hasFieldRow && styles.fieldRow]}>
         <TextField
           ref={nameInput}
           label="Name"
@@ -90,7 +92,7 @@ export function PlayerSheet({
           autoCorrect={false}
           returnKeyType="next"
           submitBehavior="submit"
-          style={styles.name}
+          style={hasFieldRow && styles.name}
           onChangeText={name => setFields(current => ({ ...current, name }))}
           onSubmitEditing={() => numberInput.current?.focus()}
         />
@@ -102,7 +104,7 @@ export function PlayerSheet({
           placeholder="Optional"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.number}
+          style={hasFieldRow && styles.number}
           onChangeText={number => setFields(current => ({ ...current, number }))}
           onSubmitEditing={savePlayer}
         />
@@ -113,7 +115,8 @@ export function PlayerSheet({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  fields: { flexDirection: 'row', gap: spacing.md },
+  fields: { gap: spacing.md },
+  fieldRow: { flexDirection: 'row' },
   name: { flex: 3 },
   number: { flex: 2 },
 });

@@ -69,8 +69,7 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
       droppedCount === 0 ||
       (await requestConfirmation({
         title: `Drop ${formatCount(droppedCount, 'substitution')}?`,
-        message:
-          'Substitutions that are not possible with this line-up are removed, and the minutes are worked out again.',
+        message: 'Only those that no longer fit this line-up are dropped.',
         confirmLabel: 'Drop and save',
         cancelLabel: 'Keep editing',
         isDestructive: true,

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { PlayerLine } from '../../components/squad/PlayerLine';
+import { useHasLargeText } from '../../components/squad/useHasLargeText';
 import {
   CheckMark,
   createThemedStyles,
@@ -28,9 +29,17 @@ interface TeamSheetRowProps {
 /** The checkbox sets whether the player is here; the rest of the row, whether they start. */
 export function TeamSheetRow({ entry, team, onChange }: TeamSheetRowProps): ReactElement {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const { player, attendance } = entry;
   const isPresent = attendance !== 'absent';
   const isStarter = attendance === 'starter';
+  const pill = (
+    <View style={[styles.pill, isStarter && styles.starterPill]}>
+      <Text variant="label" color={isStarter ? 'onPrimary' : 'textSubdued'} align="center">
+        {ATTENDANCE_LABELS[attendance]}
+      </Text>
+    </View>
+  );
   return (
     <View style={[styles.row, !isPresent && styles.absentRow]}>
       <Touchable
@@ -49,12 +58,8 @@ export function TeamSheetRow({ entry, team, onChange }: TeamSheetRowProps): Reac
         style={styles.player}
         onPress={() => onChange(isStarter ? 'bench' : 'starter')}
       >
-        <PlayerLine player={player} team={team}>
-          <View style={[styles.pill, isStarter && styles.starterPill]}>
-            <Text variant="label" color={isStarter ? 'onPrimary' : 'textSubdued'} align="center">
-              {ATTENDANCE_LABELS[attendance]}
-            </Text>
-          </View>
+        <PlayerLine player={player} team={team} badge={hasLargeText && pill}>
+          {!hasLargeText && pill}
         </PlayerLine>
       </Touchable>
     </View>

@@ -48,7 +48,14 @@ export function RecordPanel({ teamName, record }: RecordPanelProps): ReactElemen
   const goalDifference = formatGoalDifference(record.goalsFor - record.goalsAgainst);
   return (
     <Card background="scorePanel" contentStyle={styles.panel}>
-      <Text variant="name" color="onScorePanel" role="heading" align="center" numberOfLines={2}>
+      <Text
+        variant="name"
+        color="onScorePanel"
+        role="heading"
+        align="center"
+        numberOfLines={2}
+        maxFontSizeMultiplier={1.1}
+      >
         {teamName}
       </Text>
       <View style={styles.figures}>

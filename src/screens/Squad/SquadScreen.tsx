@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ActionScreen, useHasSideActions } from '../../components/squad/ActionScreen';
 import { PlayerLine } from '../../components/squad/PlayerLine';
+import { useHasLargeText } from '../../components/squad/useHasLargeText';
 import { SwipeableRow, useSwipeState } from '../../components/SwipeableRow';
 import {
   Button,
@@ -30,6 +31,7 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
   const isKeyboardVisible = useIsKeyboardVisible();
   const { isNarrow, isShort } = useWindowLayout();
   const hasSideActions = useHasSideActions();
+  const hasButtonIcons = !useHasLargeText() && !isNarrow;
   const [isAdding, setIsAdding] = useState(false);
   const [editedPlayer, setEditedPlayer] = useState<Player | null>(null);
   const isEmpty = players.length === 0;
@@ -39,7 +41,7 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
     <View style={[styles.actions, !hasSideActions && styles.actionRow]}>
       <Button
         label="Paste a list"
-        icon={isNarrow ? undefined : 'paste'}
+        icon={hasButtonIcons ? 'paste' : undefined}
         variant="secondary"
         testID="squad-import"
         style={!hasSideActions && styles.fill}
@@ -47,7 +49,7 @@ export function SquadScreen({ navigation }: ScreenProps<'Squad'>): ReactElement 
       />
       <Button
         label="Add player"
-        icon={isNarrow ? undefined : 'addPlayer'}
+        icon={hasButtonIcons ? 'addPlayer' : undefined}
         isDisabled={isFull}
         style={!hasSideActions && styles.fill}
         onPress={() => setIsAdding(true)}

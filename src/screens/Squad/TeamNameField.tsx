@@ -31,7 +31,7 @@ export function TeamNameField(): ReactElement {
       label="Team name"
       value={text}
       error={parseTeamName(text).error}
-      placeholder="As it appears on Match Day"
+      placeholder="Such as Lions"
       autoCapitalize="words"
       autoCorrect={false}
       returnKeyType="done"

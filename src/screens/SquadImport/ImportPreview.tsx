@@ -45,7 +45,7 @@ export function ImportPreview({
   return (
     <>
       {invalidCount > 0 && (
-        <Notice message="Tap a marked row to fix it, or leave the marked rows out.">
+        <Notice message="Tap a marked row to fix it.">
           <Chip
             label="Leave out"
             accessibleName="Leave out marked rows"

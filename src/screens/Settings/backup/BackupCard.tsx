@@ -43,7 +43,12 @@ export function BackupCard({ fileName, detail, backup }: BackupCardProps): React
             <Text variant="number" color="highlight" align="center" style={styles.count}>
               {count}
             </Text>
-            <Text variant="label" color="onScorePanelSubdued" align="center" numberOfLines={1}>
+            <Text
+              variant="label"
+              color="onScorePanelSubdued"
+              align="center"
+              maxFontSizeMultiplier={1.2}
+            >
               {count === 1 ? singular : plural}
             </Text>
           </View>
