@@ -52,14 +52,3 @@ export function getPlayingTimes(lineup: Lineup, elapsedMs: number): PlayingTime[
 export function clearMinutes(lineup: Lineup): Lineup {
   return { ...lineup, starterIds: [...getOnPitchIds(lineup)], substitutions: [] };
 }
-
-/** Returns lineup for a clock that is corrected to elapsedMs: no substitution is later than it. */
-export function limitSubstitutionTimes(lineup: Lineup, elapsedMs: number): Lineup {
-  return {
-    ...lineup,
-    substitutions: lineup.substitutions.map(substitution => ({
-      ...substitution,
-      elapsedMs: Math.min(substitution.elapsedMs, elapsedMs),
-    })),
-  };
-}
