@@ -1,8 +1,10 @@
+import { DEVICES } from './helpers/browser';
 import { openApp, relaunchApp } from './helpers/openApp';
 import { importSquad, openLineup, openSeason } from './helpers/squad';
 import {
   getByTestId,
   getByText,
+  getCenter,
   getControl,
   swipeLeft,
   tapControl,
@@ -50,6 +52,19 @@ it('keeps a two-tap substitution of a 7-a-side line-up after a relaunch', async 
   await openLineup(page, 'resume-card');
 
   expect(await getByText(page, /on for/).textContent()).toBe('Priya on for Ruby · 00:00');
+});
+
+it('does not undo a substitution on a double tap in landscape', async () => {
+  const page = await openApp({ query: 'sample=season', device: DEVICES['844x390'] });
+  await openLineup(page, 'resume-card');
+  await tapControl(page, /^Ruby,/);
+  const { x, y } = await getCenter(getControl(page, 'No one comes on'));
+
+  await page.touchscreen.tap(x, y);
+  await getControl(page, 'Undo').waitFor();
+  await page.touchscreen.tap(x, y);
+
+  expect(await getByText(page, /^On the pitch/).textContent()).toBe('On the pitch · 6');
 });
 
 it('shows the top scorer first after a tap on the Goals column', async () => {

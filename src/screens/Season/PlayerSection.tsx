@@ -11,12 +11,15 @@ export function PlayerSection({ results }: { results: SquadResult[] }): ReactEle
     return <LoadingState label="Adding up the season" />;
   }
 
+  const hasPlayers = playerStats.length > 0;
   return (
     <View style={styles.section}>
       <SectionLabel>Players</SectionLabel>
-      {playerStats.length > 0 && <PlayerTable playerStats={playerStats} />}
+      {hasPlayers && <PlayerTable playerStats={playerStats} />}
       <Text variant="caption" color="textSubdued">
-        Minutes come from the line-up on Match Day, goals and assists from the timeline.
+        {hasPlayers
+          ? 'Minutes come from the line-up on Match Day, goals and assists from the timeline.'
+          : 'Add players in Squad to follow their minutes, goals and assists.'}
       </Text>
     </View>
   );

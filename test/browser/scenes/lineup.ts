@@ -45,6 +45,15 @@ export const scenes: Scene[] = [
   createLiveScene('correction-longest-names', 'sample=long', page =>
     tapControl(page, 'Edit starting line-up'),
   ),
+  createLiveScene('remove-dialog', 'sample=season', async page => {
+    await tapControl(page, 'Edit starting line-up');
+    await tapControl(page, 'Remove line-up');
+  }),
+  createLiveScene('repeat-starters', 'sample=season', async page => {
+    await tapControl(page, 'Edit starting line-up');
+    await tapControl(page, 'Remove line-up');
+    await tapTestId(page, 'dialog-confirm');
+  }),
   createLiveScene('drop-substitutions', 'sample=season', async page => {
     await tapControl(page, 'Edit starting line-up');
     await tapControl(page, 'Priya is here');

@@ -21,22 +21,31 @@ async function nameTeam(page: Page, teamName: string) {
   await tapControl(page, 'Back');
 }
 
+/** From a fresh install: Lions win a match without a line-up and then become Lions U10. */
+async function openRenamedSeason(page: Page) {
+  await nameTeam(page, 'Lions');
+  await tapTestId(page, 'open-match-day');
+  await getByTestId(page, 'home-name-input').fill('Lions');
+  await tapTestId(page, 'home-score-increment');
+  await tapControl(page, 'Finish');
+  await tapTestId(page, 'dialog-confirm');
+  await getByTestId(page, 'match-summary').waitFor();
+  await tapControl(page, 'Back');
+  await nameTeam(page, 'Lions U10');
+  await openSeason(page);
+}
+
 export const scenes: Scene[] = [
   { name: 'record', query: 'sample=season', open: openSeason },
   { name: 'longest-names', query: 'sample=long', open: openSeason },
   createPlayersScene('players', 'sample=season'),
   createPlayersScene('players-longest-names', 'sample=long'),
+  { name: 'renamed-team', open: openRenamedSeason },
   {
-    name: 'renamed-team',
+    name: 'former-name-dialog',
     async open(page) {
-      await nameTeam(page, 'Home');
-      await tapTestId(page, 'open-match-day');
-      await tapTestId(page, 'home-score-increment');
-      await tapControl(page, 'Finish');
-      await tapTestId(page, 'dialog-confirm');
-      await tapControl(page, 'Back');
-      await nameTeam(page, 'Lions U10');
-      await openSeason(page);
+      await openRenamedSeason(page);
+      await tapControl(page, /^Includes matches as/);
     },
   },
   {

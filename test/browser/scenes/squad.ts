@@ -30,6 +30,9 @@ export const scenes: Scene[] = [
   createSquadScene('empty'),
   createSquadScene('players', 'sample=season'),
   createSquadScene('full', 'sample=long'),
+  createSquadScene('team-name-error', undefined, page =>
+    getControl(page, 'Team name').fill('Borussia Mönchengladbach Juniors'),
+  ),
   createSquadScene('swiped', 'sample=season', page =>
     swipeLeft(getByTestId(page, 'player-row').nth(1)),
   ),
