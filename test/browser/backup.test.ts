@@ -3,6 +3,8 @@ import { openApp, relaunchApp } from './helpers/openApp';
 import { pickFile } from './helpers/pickFile';
 import { receiveDownload, tapControl } from './helpers/touch';
 
+const HISTORY_SUMMARY_PATTERN = /\d+\stactics · \d+\smatches/;
+
 async function restoreOnNewDevice(backupText: string) {
   const page = await openApp();
   await tapControl(page, 'Settings');
@@ -15,14 +17,14 @@ async function restoreOnNewDevice(backupText: string) {
 
 it('moves the history to a new device through a backup file', async () => {
   const oldPage = await openApp({ query: 'sample=season' });
-  const historySummary = await oldPage.getByText(/\d+ tactics · \d+ matches/).innerText();
+  const historySummary = await oldPage.getByText(HISTORY_SUMMARY_PATTERN).innerText();
   await tapControl(oldPage, 'Settings');
   await oldPage.getByTestId('back-up').tap();
   const { bytes } = await receiveDownload(oldPage, () => tapControl(oldPage, 'Save file'));
 
   const newPage = await restoreOnNewDevice(bytes.toString());
 
-  expect(await newPage.getByText(/\d+ tactics · \d+ matches/).innerText()).toBe(historySummary);
+  expect(await newPage.getByText(HISTORY_SUMMARY_PATTERN).innerText()).toBe(historySummary);
 });
 
 it('regenerates the thumbnails of restored tactics', async () => {
