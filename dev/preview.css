@@ -44,6 +44,15 @@ textarea {
   touch-action: none;
 }
 
+/*
+ * A covered screen keeps its layout on a phone. The navigator's display: none would measure each
+ * row of a virtualized list as 0 points high, so that the list renders all of its rows.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .desk {
   flex: 1;
   display: flex;

@@ -65,6 +65,15 @@ describe('History', () => {
     expect(await page.getByTestId('match-row').count()).toBeLessThan(50);
   });
 
+  it('renders no more rows while another screen covers the list', async () => {
+    const page = await openMatches('large');
+
+    await tapTestId(page, 'season-card');
+    await getByTestId(page, 'season-player-row').first().waitFor();
+
+    expect(await page.getByTestId('match-row').count()).toBeLessThan(50);
+  });
+
   it('returns to the start of the list when the query changes', async () => {
     const page = await openMatches('large');
     await scrollDown(page);
