@@ -40,6 +40,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
   const [query, setQuery] = useState('');
   // Deferring the list's render keeps the search field responsive.
   const listQuery = useDeferredValue(query);
+  // A list mounts in a task of its own, so that the tap that opens it gets a response first.
+  const canMountList = useDeferredValue<SegmentName | null>(segment, null) === segment;
 
   const isTactics = segment === 'tactics';
   const hasRecords = isLoaded && (isTactics ? hasTactics : hasMatches);
@@ -64,7 +66,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     return isTactics ? <PitchIllustration /> : <ScoreboardIllustration />;
   }
 
-  function renderContent(): ReactElement {
+  function renderContent(): ReactElement | null {
     if (!isLoaded) {
       return <LoadingState label="Loading your history" />;
     }
@@ -76,7 +78,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
       );
     }
     const List = isTactics ? TacticList : MatchList;
-    return <List query={listQuery} onClearQuery={clearQuery} />;
+    return canMountList ? <List query={listQuery} onClearQuery={clearQuery} /> : null;
   }
 
   return (

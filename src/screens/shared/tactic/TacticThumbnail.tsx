@@ -1,4 +1,4 @@
-import { memo, useEffect, type ReactElement } from 'react';
+import { memo, useDeferredValue, useEffect, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BoardView } from '../../../components/board';
@@ -42,6 +42,8 @@ export function TacticThumbnail({ tactic, width }: TacticThumbnailProps): ReactE
   const uri = useStore(queue.uriStore, uris =>
     fileName === null ? undefined : uris.get(fileName),
   );
+  // The placeholder is costly to mount, and a stored file usually replaces it at once.
+  const canDrawPlaceholder = useDeferredValue(true, false);
 
   useEffect(() => {
     if (fileName !== null) {
@@ -75,7 +77,7 @@ export function TacticThumbnail({ tactic, width }: TacticThumbnailProps): ReactE
           onError={() => queue.discardFile(fileName)}
         />
       ) : (
-        <PlaceholderPitch width={width} />
+        canDrawPlaceholder && <PlaceholderPitch width={width} />
       )}
       <View style={styles.frame} />
     </View>
