@@ -12,19 +12,24 @@ interface StrokePathsProps {
 
 /** Draws one stroke inside an Svg whose unit is the metre. */
 export function StrokePaths({ shape, color, dashOffset, testID }: StrokePathsProps): ReactElement {
+  const lineProps = {
+    d: shape.linePath,
+    fill: 'none',
+    stroke: color,
+    strokeWidth: shape.lineWidth,
+    strokeDasharray: shape.dashPattern,
+    strokeDashoffset: dashOffset,
+    strokeLinecap: 'round',
+    strokeLinejoin: 'round',
+  } as const;
+  // Each Svg element is a native view, so a line without a head gets no group.
+  if (shape.headPath === undefined) {
+    return <Path testID={testID} {...lineProps} />;
+  }
   return (
     <G testID={testID}>
-      <Path
-        d={shape.linePath}
-        fill="none"
-        stroke={color}
-        strokeWidth={shape.lineWidth}
-        strokeDasharray={shape.dashPattern}
-        strokeDashoffset={dashOffset}
-        strokeLinecap="round"
-        strokeLinejoin="round"
-      />
-      {shape.headPath !== undefined && <Path d={shape.headPath} fill={color} />}
+      <Path {...lineProps} />
+      <Path d={shape.headPath} fill={color} />
     </G>
   );
 }
