@@ -28,6 +28,7 @@ export { ReducedMotionProvider, useReducedMotion } from './hooks/useReducedMotio
 export { useWindowLayout } from './hooks/useWindowLayout';
 export { Icon } from './primitives/Icon';
 export type { IconName } from './primitives/icons';
+export { DoubleTapGuard } from './primitives/DoubleTapGuard';
 export { FormScrollView } from './primitives/FormScrollView';
 export { OverlayHost } from './primitives/Overlay';
 export { Text, type TextProps } from './primitives/Text';

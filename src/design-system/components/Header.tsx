@@ -25,7 +25,14 @@ export function Header({ title, onBack, children }: HeaderProps): ReactElement {
       ]}
     >
       <IconButton icon="back" label="Back" testID="header-back" onPress={onBack} />
-      <Text variant="heading" role="heading" numberOfLines={1} style={styles.title}>
+      <Text
+        variant="heading"
+        role="heading"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        minimumFontScale={0.75}
+        style={styles.title}
+      >
         {title}
       </Text>
       <View style={styles.actions}>{children}</View>

@@ -39,5 +39,5 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.md,
     backgroundColor: colors.highlightMuted,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.md },
 }));

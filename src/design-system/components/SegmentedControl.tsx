@@ -46,6 +46,8 @@ export function SegmentedControl<Value extends string | number>({
               variant="button"
               color={isSelected ? 'onPrimary' : 'textSubdued'}
               numberOfLines={1}
+              adjustsFontSizeToFit
+              maxFontSizeMultiplier={1.15}
               style={styles.label}
             >
               {segment.label}
@@ -62,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderWidth: sizes.border,
     borderColor: colors.divider,
     borderRadius: radii.pill,

@@ -9,6 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { DoubleTapGuard } from './DoubleTapGuard';
 
 type SetOverlay = (overlayId: string, content: ReactElement | null) => void;
 
@@ -45,6 +46,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           aria-hidden={index < overlays.size - 1}
         >
           {content}
+          <DoubleTapGuard />
         </View>
       ))}
     </OverlayContext>

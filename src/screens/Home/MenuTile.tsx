@@ -47,7 +47,11 @@ export function MenuTile({
         <Text variant={isNarrow ? 'heading' : 'title'} color={color}>
           {title}
         </Text>
-        <Text variant="caption" color={isHighlighted ? 'onHighlight' : 'textSubdued'}>
+        <Text
+          variant="caption"
+          maxFontSizeMultiplier={1.5}
+          color={isHighlighted ? 'onHighlight' : 'textSubdued'}
+        >
           {caption}
         </Text>
       </View>

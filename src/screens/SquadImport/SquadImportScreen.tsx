@@ -5,6 +5,7 @@ import { ActionScreen } from '../../components/squad/ActionScreen';
 import {
   Button,
   DISCARD_CHANGES_REQUEST,
+  DoubleTapGuard,
   Header,
   showToast,
   useConfirm,
@@ -113,8 +114,11 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
     />
   );
   return (
-    <ActionScreen key="preview" header={header} actions={saveButton}>
-      <ImportPreview reviews={reviews} squadPlayers={players} onChangeRows={setRows} />
-    </ActionScreen>
+    <>
+      <ActionScreen key="preview" header={header} actions={saveButton}>
+        <ImportPreview reviews={reviews} squadPlayers={players} onChangeRows={setRows} />
+      </ActionScreen>
+      <DoubleTapGuard />
+    </>
   );
 }
