@@ -130,3 +130,12 @@ it('resumes the same match after a wake and a relaunch, without an empty copy', 
 
   expect(store.readRecords('match:')).toMatchObject([{ status: 'live', homeScore: 1 }]);
 });
+
+it.each([
+  [0, 'Not started'],
+  [1_000, '1st half'],
+])('at an elapsedMs of %i the resume card reads "%s"', async (elapsedMs, expectedText) => {
+  await launchApp({ matches: [createMatchFixture({ elapsedMs })] });
+
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});

@@ -1,5 +1,7 @@
 import { clearMinutes } from '../lineup/minutes';
+import { formatTimestamp } from '../shared/timestamp';
 import type { IntegerRange } from '../text/fields';
+import { hasKickedOff } from './match';
 import { getPeriod, getPeriodLengthMinutes, isExtraTimePeriod } from './periods';
 import { PERIODS, type Match, type Period } from './schema';
 
@@ -42,9 +44,17 @@ function foldRunningTime(match: Match, nowMs: number): Match {
   };
 }
 
-/** Changes paused to live. Returns any other match unchanged. */
+/**
+ * Changes paused to live. Returns any other match unchanged. A match can be prepared days ahead,
+ * so its kick-off sets playedAt, unless the user has edited that date.
+ */
 export function startMatch(match: Match, nowMs: number): Match {
-  return match.status === 'paused' ? { ...match, status: 'live', runningSince: nowMs } : match;
+  if (match.status !== 'paused') {
+    return match;
+  }
+  const isDateProvisional = !hasKickedOff(match) && match.playedAt === match.createdAt;
+  const playedAt = isDateProvisional ? formatTimestamp(nowMs) : match.playedAt;
+  return { ...match, status: 'live', runningSince: nowMs, playedAt };
 }
 
 /** Changes live to paused. Returns any other match unchanged. */

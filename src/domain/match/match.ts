@@ -42,6 +42,12 @@ export function isUnfinished(match: Pick<Match, 'status'>): boolean {
   return match.status !== 'finished';
 }
 
+/** Returns false for a match that was only prepared: it has no time, goals or cards. */
+export function hasKickedOff(match: Match): boolean {
+  const { status, elapsedMs, homeScore, awayScore, events } = match;
+  return status !== 'paused' || elapsedMs > 0 || homeScore + awayScore > 0 || events.length > 0;
+}
+
 export function getOpposingTeam(team: Team): Team {
   return team === 'home' ? 'away' : 'home';
 }

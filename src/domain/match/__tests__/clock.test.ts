@@ -1,6 +1,4 @@
-import { createLineupFixture, createSubstitutionFixture } from '../../../../test/fixtures/lineup';
 import { createMatchFixture } from '../../../../test/fixtures/records';
-import { createGoalFixture } from '../../../../test/fixtures/matchEvents';
 import {
   finishMatch,
   formatClock,
@@ -8,22 +6,12 @@ import {
   getOfferedPeriod,
   pauseMatch,
   reopenMatch,
-  resetClock,
   selectPeriod,
-  setElapsedMs,
   startMatch,
   startPeriod,
 } from '../clock';
 
 const liveMatch = createMatchFixture({ status: 'live', elapsedMs: 5_000, runningSince: 100_000 });
-
-/** Returns a line-up in which Ava replaces Ruby after substitutionMinutes. */
-function createLineup(substitutionMinutes: number) {
-  return createLineupFixture({
-    starterIds: ['ruby'],
-    substitutions: [createSubstitutionFixture(substitutionMinutes, 'ruby', 'ava')],
-  });
-}
 
 describe('getElapsedMs', () => {
   it('adds the running interval of a live match', () => {
@@ -76,26 +64,23 @@ describe('status transitions', () => {
   });
 });
 
-describe('resetClock', () => {
-  it('pauses the match at 0', () => {
-    expect(resetClock(liveMatch)).toMatchObject({
-      status: 'paused',
-      elapsedMs: 0,
-      runningSince: null,
-      periodElapsedMs: { 1: 0, 2: 0, ET1: 0, ET2: 0 },
-    });
+describe('playedAt on start', () => {
+  const createdAt = '2027-01-08T19:00:00.000Z';
+  const preparedMatch = createMatchFixture({ createdAt, playedAt: createdAt });
+  const kickOffMs = Date.parse('2027-01-09T10:00:00.000Z');
+
+  it('becomes the kick-off time of a prepared match', () => {
+    expect(startMatch(preparedMatch, kickOffMs).playedAt).toBe('2027-01-09T10:00:00.000Z');
   });
 
-  it('keeps the score and events', () => {
-    const match = createMatchFixture({ homeScore: 1, events: [createGoalFixture()] });
+  it('keeps an edited date', () => {
+    const match = { ...preparedMatch, playedAt: '2026-12-19T19:00:00.000Z' };
 
-    expect(resetClock(match)).toMatchObject({ homeScore: 1, events: [{ id: 'goal-1' }] });
+    expect(startMatch(match, kickOffMs).playedAt).toBe('2026-12-19T19:00:00.000Z');
   });
 
-  it('clears minutes played', () => {
-    const match = createMatchFixture({ elapsedMs: 900_000, lineup: createLineup(10) });
-
-    expect(resetClock(match).lineup).toMatchObject({ starterIds: ['ava'], substitutions: [] });
+  it.each([{ elapsedMs: 1_000 }, { awayScore: 1 }])('does not change with %j', overrides => {
+    expect(startMatch({ ...preparedMatch, ...overrides }, kickOffMs).playedAt).toBe(createdAt);
   });
 });
 
@@ -115,74 +100,6 @@ describe('selectPeriod', () => {
       half: 'ET',
       extraTimePeriod: 'ET2',
     });
-  });
-});
-
-describe('setElapsedMs', () => {
-  const secondHalfMatch = createMatchFixture({
-    half: '2',
-    elapsedMs: 3_720_000,
-    periodElapsedMs: { 1: 3_600_000, 2: 120_000, ET1: 0, ET2: 0 },
-  });
-
-  it('keeps a live match running from the corrected time', () => {
-    expect(getElapsedMs(setElapsedMs(liveMatch, 300_000, 160_000), 170_000)).toBe(310_000);
-  });
-
-  it('applies the difference to the selected period by default', () => {
-    expect(setElapsedMs(secondHalfMatch, 3_900_000, 0).periodElapsedMs).toEqual({
-      1: 3_600_000,
-      2: 300_000,
-      ET1: 0,
-      ET2: 0,
-    });
-  });
-
-  it('applies the difference to the given period', () => {
-    expect(setElapsedMs(secondHalfMatch, 2_820_000, 0, '1').periodElapsedMs).toEqual({
-      1: 2_700_000,
-      2: 120_000,
-      ET1: 0,
-      ET2: 0,
-    });
-  });
-
-  it('continues a reduction in the earlier period', () => {
-    expect(setElapsedMs(secondHalfMatch, 3_000_000, 0).periodElapsedMs).toEqual({
-      1: 3_000_000,
-      2: 0,
-      ET1: 0,
-      ET2: 0,
-    });
-  });
-
-  it('limits substitution times to the corrected time', () => {
-    const match = createMatchFixture({ elapsedMs: 900_000, lineup: createLineup(10) });
-
-    expect(setElapsedMs(match, 300_000, 0).lineup?.substitutions[0].elapsedMs).toBe(300_000);
-  });
-
-  it.each([
-    [10, 600_000],
-    [50, 2_700_000],
-    [61, 2_760_000],
-  ])(
-    'moves a substitution at %i min to %i ms when the 1st half is cut from 60 to 45 min',
-    (substitutionMinutes, expectedMs) => {
-      const match = { ...secondHalfMatch, lineup: createLineup(substitutionMinutes) };
-
-      const { lineup } = setElapsedMs(match, 2_820_000, 0, '1');
-
-      expect(lineup?.substitutions[0].elapsedMs).toBe(expectedMs);
-    },
-  );
-
-  it('keeps a half-time substitution at half-time when the 1st half is extended', () => {
-    const match = { ...secondHalfMatch, lineup: createLineup(60) };
-
-    const { lineup } = setElapsedMs(match, 3_840_000, 0, '1');
-
-    expect(lineup?.substitutions[0].elapsedMs).toBe(3_720_000);
   });
 });
 

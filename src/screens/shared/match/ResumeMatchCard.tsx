@@ -14,6 +14,7 @@ import {
   Text,
   useWindowLayout,
 } from '../../../design-system';
+import { hasKickedOff } from '../../../domain/match/match';
 import { getPeriod, PERIOD_NAMES } from '../../../domain/match/periods';
 import { useMatchStore } from '../../../state/hooks';
 import { selectUnfinishedMatch } from '../../../state/matchStore';
@@ -37,7 +38,7 @@ export function ResumeMatchCard(): ReactElement | null {
       <View style={styles.statusRow}>
         <StatusBadge status={match.status} isOnScorePanel />
         <Text variant="label" color="onScorePanelSubdued" numberOfLines={1} style={styles.period}>
-          {PERIOD_NAMES[getPeriod(match)]}
+          {hasKickedOff(match) ? PERIOD_NAMES[getPeriod(match)] : 'Not started'}
         </Text>
         <MatchClock
           match={match}
