@@ -13,7 +13,7 @@ const MIN_NAME_FONT_SIZE = 18;
 /** The font size of a name, and of one team's score in its own row, per scoreFontSize. */
 const NAME_FONT_RATIO = 0.3;
 const ROW_SCORE_FONT_RATIO = 0.55;
-const MAX_NAME_FONT_SCALE = 1.3;
+const MAX_FONT_SCALE = 1.3;
 const NO_SCORERS = { home: [], away: [] };
 
 interface ScoreLineProps {
@@ -38,7 +38,7 @@ function TeamName({
       color="onScorePanel"
       align={align}
       numberOfLines={1}
-      maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         styles.fill,
         { fontSize: Math.max(MIN_NAME_FONT_SIZE, scoreFontSize * NAME_FONT_RATIO) },
@@ -65,7 +65,13 @@ function ScoreText({
 
 function ScorerText({ text, align }: { text: string; align: 'left' | 'right' }): ReactElement {
   return (
-    <Text variant="caption" color="onScorePanelSubdued" align={align} numberOfLines={3}>
+    <Text
+      variant="caption"
+      color="onScorePanelSubdued"
+      align={align}
+      numberOfLines={3}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+    >
       {text}
     </Text>
   );
@@ -141,10 +147,10 @@ export function ScoreLine({
   scorers = NO_SCORERS,
 }: ScoreLineProps): ReactElement {
   const { isNarrow, fontScale } = useWindowLayout();
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE);
   const extraDigitCount = formatScore(getMatchScore(match)).length - '0–0'.length;
-  const maxNameLength =
-    ((isNarrow ? 8 : 10) - extraDigitCount) / Math.min(fontScale, MAX_NAME_FONT_SCALE);
-  const maxScorerWordLength = (isNarrow ? 14 : 18) / fontScale;
+  const maxNameLength = ((isNarrow ? 8 : 10) - extraDigitCount) / textScale;
+  const maxScorerWordLength = (isNarrow ? 14 : 18) / textScale;
   const canFitInline = TEAMS.every(
     team =>
       countCharacters(getTeamName(match, team)) <= maxNameLength &&

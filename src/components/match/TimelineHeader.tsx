@@ -13,7 +13,7 @@ interface TimelineHeaderProps {
 export function TimelineHeader({ onAdd, children }: TimelineHeaderProps): ReactElement {
   return (
     <View style={styles.header}>
-      <SectionLabel numberOfLines={1} style={styles.label}>
+      <SectionLabel numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.label}>
         Timeline
       </SectionLabel>
       <Chip

@@ -33,7 +33,7 @@ export function TimelineList({
   if (match.events.length === 0 && shootOutScore === null) {
     return (
       <View style={styles.empty}>
-        <Text variant="caption" color="textSubdued" align="center">
+        <Text variant="caption" color="textSubdued" align="center" maxFontSizeMultiplier={1.3}>
           Goals appear here with their minute
         </Text>
       </View>
@@ -83,7 +83,8 @@ const useStyles = createThemedStyles(colors => ({
   empty: {
     flexGrow: 1,
     justifyContent: 'center',
-    padding: spacing.md,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
     borderWidth: sizes.border,
     borderStyle: 'dashed',
     borderColor: colors.divider,

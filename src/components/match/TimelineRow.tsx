@@ -43,8 +43,9 @@ export function TimelineRow({
   onPress,
 }: TimelineRowProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowLayout();
+  const { fontScale, isNarrow } = useWindowLayout();
   const timeWidth = TIME_COLUMN_WIDTH * Math.min(fontScale, MAX_TIME_COLUMN_SCALE);
+  const maxTitleScale = isNarrow ? 1.2 : 2;
   return (
     <Touchable
       aria-label={accessibleName}
@@ -62,6 +63,7 @@ export function TimelineRow({
           variant="bodyStrong"
           color={isTitleAction ? 'primary' : 'text'}
           numberOfLines={1}
+          maxFontSizeMultiplier={maxTitleScale}
           style={styles.title}
         >
           {title}
@@ -74,6 +76,7 @@ export function TimelineRow({
           variant="caption"
           color="textSubdued"
           numberOfLines={1}
+          maxFontSizeMultiplier={maxTitleScale}
           style={{ marginLeft: timeWidth + TEAM_BAR_WIDTH + 2 * spacing.sm }}
         >
           {description}

@@ -1,6 +1,6 @@
 import { useNavigationState } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ADD_EVENT_LABEL, TimelineHeader } from '../../components/match/TimelineHeader';
 import { TimelineList } from '../../components/match/TimelineList';
 import { Button, Chip, Header, Screen, Sheet, spacing, useConfirm } from '../../design-system';
@@ -31,11 +31,6 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
     MATCH_ROUTE_NAMES.includes(routes[index]?.name ?? ''),
   );
   useKeepAwake(isMatchShown && match.status === 'live');
-
-  function showSheet(name: SheetName): void {
-    Keyboard.dismiss();
-    setOpenSheet(name);
-  }
 
   function closeSheet(): void {
     setOpenSheet(null);
@@ -71,7 +66,7 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
               label="Timeline"
               icon="history"
               testID="open-timeline"
-              onPress={() => showSheet('timeline')}
+              onPress={() => setOpenSheet('timeline')}
             />
             {lineupChip}
           </>
@@ -96,8 +91,8 @@ export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactEl
         clockPanel={
           <ClockPanel
             layout={layout}
-            onPressClock={() => showSheet('clock')}
-            onPressLengths={() => showSheet('lengths')}
+            onPressClock={() => setOpenSheet('clock')}
+            onPressLengths={() => setOpenSheet('lengths')}
           />
         }
         timelineHeader={<TimelineHeader onAdd={timeline.openAddSheet}>{lineupChip}</TimelineHeader>}

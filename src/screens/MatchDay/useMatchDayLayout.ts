@@ -63,7 +63,8 @@ export function useMatchDayLayout(highestScore: number): MatchDayLayout {
     gap: isCompact ? spacing.sm : spacing.md,
     nameFontSize: isCompact ? 18 : 20,
     scoreFontSize: Math.min(width * 0.33, (height - 270) * 0.33),
-    clockFontSize: width * 0.2,
+    // Large text widens the status badge, which must stay beside the clock.
+    clockFontSize: width * (window.fontScale > 1 ? 0.17 : 0.2),
     buttonHeight: isCompact ? sizes.touchTarget : 60,
   };
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
   Button,
   Header,
@@ -37,13 +37,8 @@ export function MatchEditor({ match }: { match: Match }): ReactElement {
 
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const columnStyle = [styles.column, hasTwoColumns && styles.halfColumn];
-  // There a footer and the keyboard would leave no room for a field, so Save is in the header.
+  // On a phone in landscape, Save is in the header: a footer and the keyboard would hide the fields.
   const isLandscapePhone = isLandscape && isShort;
-
-  function openShareSheet(): void {
-    Keyboard.dismiss();
-    setIsShareSheetOpen(true);
-  }
 
   const saveButton = (
     <Button
@@ -76,7 +71,7 @@ export function MatchEditor({ match }: { match: Match }): ReactElement {
             icon="share"
             label="Share"
             isDisabled={!form.isValid}
-            onPress={openShareSheet}
+            onPress={() => setIsShareSheetOpen(true)}
           />
           {isLandscapePhone && saveButton}
         </Header>

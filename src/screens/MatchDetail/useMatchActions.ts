@@ -38,7 +38,7 @@ export function useMatchActions(form: MatchForm): MatchActions {
       return requestConfirmation(DISCARD_CHANGES_REQUEST);
     }
     const choice = await requestChoice({
-      title: 'Save your changes first?',
+      title: 'Save changes first?',
       message: form.removalNotice ?? undefined,
       options: [
         { value: 'save', label: 'Save changes', variant: 'primary' },

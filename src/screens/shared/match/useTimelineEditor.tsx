@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { Keyboard } from 'react-native';
 import type { TimelineListProps } from '../../../components/match/TimelineList';
 import { removeEvent, saveEvent } from '../../../domain/match/events';
 import { isUnfinished } from '../../../domain/match/match';
@@ -31,21 +30,16 @@ export function useTimelineEditor(match: Match, onChange: MatchChangeHandler): T
   const [openSheet, setOpenSheet] = useState<OpenSheet | null>(null);
   const squadTeam = findSquadTeam(match, squad);
 
-  function showSheet(sheet: OpenSheet): void {
-    Keyboard.dismiss();
-    setOpenSheet(sheet);
-  }
-
   function closeSheet(): void {
     setOpenSheet(null);
   }
 
   function openShootOut(): void {
-    showSheet({ type: 'shoot-out' });
+    setOpenSheet({ type: 'shoot-out' });
   }
 
   function openEvent(event: MatchEvent): void {
-    showSheet({ type: 'event', event });
+    setOpenSheet({ type: 'event', event });
   }
 
   function openNewCard(type: CardEvent['type']): void {
@@ -94,7 +88,7 @@ export function useTimelineEditor(match: Match, onChange: MatchChangeHandler): T
 
   return {
     listProps: { match, squadTeam, onPressEvent: openEvent, onPressShootOut: openShootOut },
-    openAddSheet: () => showSheet({ type: 'add' }),
+    openAddSheet: () => setOpenSheet({ type: 'add' }),
     sheet: openSheet && renderSheet(openSheet),
   };
 }
