@@ -15,7 +15,13 @@ export function RowFrame({
 }: RowPosition & { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, isFirst && styles.firstFrame, isLast && styles.lastFrame]}>
+    <View
+      style={[
+        styles.frame,
+        isFirst ? styles.firstFrame : styles.laterFrame,
+        isLast && styles.lastFrame,
+      ]}
+    >
       {!isFirst && <View style={styles.divider} />}
       {children}
     </View>
@@ -35,6 +41,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: radii.md,
     borderTopRightRadius: radii.md,
   },
+  // FlashList can leave a gap of up to 1 point between rows, which would break the outline.
+  laterFrame: { marginTop: -1, paddingTop: 1 },
   lastFrame: {
     borderBottomWidth: sizes.border,
     borderBottomLeftRadius: radii.md,
