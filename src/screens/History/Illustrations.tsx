@@ -26,7 +26,7 @@ function useIllustrationHeight(): number {
 export function PitchIllustration(): ReactElement {
   const height = useIllustrationHeight();
   return (
-    <Card style={styles.illustration}>
+    <Card style={styles.illustration} contentStyle={styles.pitch}>
       <BoardView
         projection={createProjection({ width: Infinity, height }, 'landscape')}
         step={EMPTY_HISTORY_ILLUSTRATION}
@@ -57,5 +57,7 @@ const styles = StyleSheet.create({
     marginVertical: spacing.sm,
     transform: [{ rotate: '-3deg' }],
   },
-  scoreboard: { justifyContent: 'center', paddingHorizontal: spacing.lg },
+  // On a phone, a growing child makes its centred parent fill the available height.
+  pitch: { flexGrow: 0 },
+  scoreboard: { flexGrow: 0, justifyContent: 'center', paddingHorizontal: spacing.lg },
 });
