@@ -14,7 +14,7 @@ interface Change {
   after: Snapshot;
 }
 
-export interface EditHistory extends Snapshot {
+interface EditHistory extends Snapshot {
   /** Both stacks have their top at the end. */
   undoStack: Change[];
   redoStack: Change[];

@@ -39,7 +39,7 @@ const strokePointsSchema = v.custom<PitchPoint[]>(
   'Expected at least 2 points with finite x and y',
 );
 
-export const tokenSchema = v.object({
+const tokenSchema = v.object({
   ...positionedEntries,
   team: teamSchema,
   number: v.nullable(shirtNumberSchema),
@@ -48,7 +48,7 @@ export const tokenSchema = v.object({
   player: v.optional(v.object({ id: idSchema, name: playerNameSchema })),
 });
 
-export const strokeSchema = v.object({
+const strokeSchema = v.object({
   id: idSchema,
   kind: v.picklist(['free', 'arrow']),
   color: v.pipe(v.string(), v.hexColor()),
@@ -59,7 +59,7 @@ export const strokeSchema = v.object({
 });
 
 /** The ball and equipment. x and y are the centre. */
-export const boardItemSchema = v.variant('kind', [
+const boardItemSchema = v.variant('kind', [
   v.object({ ...positionedEntries, kind: v.literal('ball') }),
   v.object({ ...positionedEntries, kind: v.literal('cone') }),
   v.object({ ...positionedEntries, kind: v.literal('mini-goal') }),
@@ -78,7 +78,7 @@ export const boardItemSchema = v.variant('kind', [
 ]);
 
 /** One frame of a play. A token or item has the same id in every step. */
-export const stepSchema = v.object({
+const stepSchema = v.object({
   tokens: v.pipe(v.array(tokenSchema), v.maxLength(MAX_TOKEN_COUNT)),
   strokes: v.pipe(v.array(strokeSchema), v.maxLength(MAX_STROKE_COUNT)),
   items: v.array(boardItemSchema),

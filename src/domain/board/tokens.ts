@@ -7,9 +7,9 @@ import { getRoleId } from './slots';
 import { getStep, mapSteps } from './steps';
 
 /** The fields of a token that are the same in every step. */
-export type TokenDetails = Pick<Token, 'team' | 'number' | 'label' | 'player'>;
+type TokenDetails = Pick<Token, 'team' | 'number' | 'label' | 'player'>;
 
-export interface TokenTextResult {
+interface TokenTextResult {
   /** Null if either field has an error. */
   value: Pick<Token, 'number' | 'label'> | null;
   numberError: string | null;

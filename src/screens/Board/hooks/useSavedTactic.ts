@@ -7,7 +7,7 @@ import { createTactic, updateTactic } from '../../../domain/tactic/tactic';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppStores, useTacticStore } from '../../../state/hooks';
 
-export interface SavedTactic {
+interface SavedTactic {
   /** Undefined until a new board is saved. */
   tactic: Tactic | undefined;
   /** The board that was last stored, or newBoard if none was. */

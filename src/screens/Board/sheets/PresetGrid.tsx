@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { BoardView } from '../../../components/board';
 import {
@@ -14,7 +14,6 @@ import type { PitchView, Step } from '../../../domain/board/schema';
 import { createProjection } from '../../../domain/geometry/projection';
 
 const COLUMN_COUNT = 4;
-const SHEET_MAX_WIDTH = 620;
 
 export interface Preset {
   label: string;
@@ -30,17 +29,20 @@ interface PresetGridProps {
   labelVariant: 'number' | 'control';
 }
 
-/** A row of up to 4 cards, as wide as a Sheet, each with a picture of its preset. */
+/** A row of up to 4 cards, each with a picture of its preset. */
 export function PresetGrid({ presets, labelVariant }: PresetGridProps): ReactElement {
   const styles = useStyles();
-  const { width, isNarrow } = useWindowLayout();
-  const rowWidth = Math.min(width, SHEET_MAX_WIDTH) - 2 * (spacing.lg + sizes.border);
-  const cardWidth = Math.floor((rowWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT);
+  const { isNarrow } = useWindowLayout();
+  const [rowWidth, setRowWidth] = useState(0);
+  const cardWidth = Math.max(
+    sizes.touchTarget,
+    Math.floor((rowWidth - (COLUMN_COUNT - 1) * spacing.sm) / COLUMN_COUNT),
+  );
   const pictureSize = { width: cardWidth - 2 * sizes.border, height: Infinity };
   const numberStyle = isNarrow ? styles.narrowNumber : styles.number;
 
   return (
-    <View style={styles.row}>
+    <View style={styles.row} onLayout={event => setRowWidth(event.nativeEvent.layout.width)}>
       {presets.map(({ label, step, pitchView, isSelected, onPress }) => (
         <Touchable
           key={label}

@@ -17,7 +17,8 @@ export function MoveOptions({
   isVertical,
   onOpenFormations,
 }: OptionsProps & { onOpenFormations(): void }): ReactElement {
-  const { isNarrow } = useWindowLayout();
+  const { isNarrow, fontScale } = useWindowLayout();
+  const hasIcons = !isNarrow && fontScale <= 1;
   const hasAwayTeam = hasTeam(board, 'away');
   const awayTeamLabel = hasAwayTeam ? 'Remove away team' : 'Add away team';
   return (
@@ -25,7 +26,7 @@ export function MoveOptions({
       <Chip
         label={board.formations.home}
         accessibleName={`Formation ${board.formations.home}`}
-        icon={isNarrow ? undefined : 'formation'}
+        icon={hasIcons ? 'formation' : undefined}
         onPress={onOpenFormations}
       />
       <Chip
@@ -34,7 +35,7 @@ export function MoveOptions({
       />
       <Chip
         label={awayTeamLabel}
-        leading={!isNarrow && !isVertical && <View style={styles.awayDot} />}
+        leading={hasIcons && !isVertical && <View style={styles.awayDot} />}
         onPress={() => editBoard(hasAwayTeam ? removeAwayTeam : addAwayTeam)}
       />
     </View>
@@ -45,7 +46,13 @@ export function EraseOptions({ editor, isVertical }: OptionsProps): ReactElement
   const { strokes } = getStep(editor.board, editor.stepIndex);
   return (
     <View style={isVertical ? styles.column : styles.row}>
-      <Text variant="caption" color="textSubdued" align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="caption"
+        color="textSubdued"
+        align="center"
+        maxFontSizeMultiplier={1.15}
+        style={styles.hint}
+      >
         Tap a line or equipment
       </Text>
       <Chip
@@ -60,5 +67,6 @@ export function EraseOptions({ editor, isVertical }: OptionsProps): ReactElement
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   column: { gap: spacing.xs },
+  hint: { maxWidth: 152 },
   awayDot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: teamColors.away },
 });

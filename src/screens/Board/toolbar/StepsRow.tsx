@@ -45,7 +45,7 @@ export function StepsRow({ editor, playback, onOpenStepSheet }: StepsRowProps): 
           maxFontSizeMultiplier={1.15}
           style={styles.hint}
         >
-          Draw an arrow from a player to move them
+          Draw an arrow to move a player
         </Text>
       )}
     </PlaybackControls>
