@@ -3,7 +3,19 @@ import { sampleCurve } from './curve';
 import { getHalfExtent, type Piece } from './pitch';
 import { getDistanceToPolyline } from './polyline';
 import type { Projection } from './projection';
-import { convertToMetres, getDistance } from './vector';
+import { convertToMetres, convertToPitchPoint, getDistance } from './vector';
+
+/** About 2 lines of text. */
+const NOTE_HALF_HEIGHT_METRES = 3;
+
+/** Limits the square extent of note to the height of its text, which is upright on the screen. */
+function getNoteHalfExtent(note: Piece, { orientation }: Projection): PitchPoint {
+  const { x, y } = getHalfExtent(note);
+  const limit = convertToPitchPoint({ x: NOTE_HALF_HEIGHT_METRES, y: NOTE_HALF_HEIGHT_METRES });
+  return orientation === 'portrait'
+    ? { x: Math.min(x, limit.x), y }
+    : { x, y: Math.min(y, limit.y) };
+}
 
 /** Returns the distance between two pitch positions, in screen points. */
 export function getScreenDistance(
@@ -26,7 +38,8 @@ export function getDistanceToPiece(
   if (!('kind' in piece) || piece.kind === 'ball' || piece.kind === 'cone') {
     return getScreenDistance(piece, point, projection);
   }
-  const halfExtent = getHalfExtent(piece);
+  const halfExtent =
+    piece.kind === 'note' ? getNoteHalfExtent(piece, projection) : getHalfExtent(piece);
   const excess = {
     x: Math.max(0, Math.abs(point.x - piece.x) - halfExtent.x),
     y: Math.max(0, Math.abs(point.y - piece.y) - halfExtent.y),

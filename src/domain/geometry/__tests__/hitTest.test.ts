@@ -20,6 +20,15 @@ it('measures to the edge of a zone from outside', () => {
   expect(getDistanceToPiece(zone, { x: 0.8, y: 0.5 }, projection)).toBeCloseTo(105);
 });
 
+it.each([
+  ['landscape', { x: 0.5, y: 0.5 + 8 / 68 }],
+  ['portrait', { x: 0.5 - 8 / 105, y: 0.5 }],
+])('measures to the text of a note from 8 m below its centre in %s', (orientation, point) => {
+  const note = { id: 'note', kind: 'note', x: 0.5, y: 0.5, text: 'Attack the near post' };
+
+  expect(getDistanceToPiece(note, point, { ...projection, orientation })).toBeCloseTo(25);
+});
+
 it('measures to a stroke between its stored points', () => {
   const stroke = createStrokeFixture({
     points: [

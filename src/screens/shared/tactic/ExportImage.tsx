@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardView, LINE_TYPE_LABELS, LineSample } from '../../../components/board';
 import { pitchColors, Text, useTheme } from '../../../design-system';
+import { countSteps } from '../../../domain/board/steps';
 import { createProjection } from '../../../domain/geometry/projection';
 import { getElement } from '../../../domain/shared/getElement';
 import {
@@ -94,7 +95,7 @@ function formatStepRange(
   content: TacticContent,
   { steps, firstStepIndex }: ExportPage,
 ): string | null {
-  const stepCount = content.laterSteps.length + 1;
+  const stepCount = countSteps(content);
   if (steps.length === stepCount) {
     return null;
   }

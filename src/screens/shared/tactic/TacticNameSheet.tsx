@@ -58,7 +58,7 @@ export function TacticNameSheet({
       <TextField
         label="Name"
         testID="tactic-name-input"
-        placeholder="For example, Corner A"
+        placeholder="e.g. Corner A"
         detail={`${countCharacters(input)}/${TACTIC_NAME_MAX_LENGTH}`}
         value={input}
         error={isErrorVisible ? name.error : null}
