@@ -6,7 +6,7 @@ export {
   DialogProvider,
   DISCARD_CHANGES_REQUEST,
   useChoice,
-  useConfirm,
+  useConfirmation,
 } from './components/DialogProvider';
 export { EmptyState, LoadingState } from './components/EmptyState';
 export { Field } from './components/Field';

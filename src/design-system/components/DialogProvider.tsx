@@ -70,7 +70,7 @@ export function useChoice(): RequestChoice {
 }
 
 /** Returns a function that shows a dialog and resolves with true if the user confirms. */
-export function useConfirm(): (request: ConfirmationRequest) => Promise<boolean> {
+export function useConfirmation(): (request: ConfirmationRequest) => Promise<boolean> {
   const requestChoice = useChoice();
   return useCallback(
     async ({ confirmLabel, isDestructive, ...request }) => {

@@ -11,7 +11,7 @@ import { Scrim } from '../primitives/Scrim';
 import { Text } from '../primitives/Text';
 import { createThemedStyles } from '../themes/createThemedStyles';
 import { durationsMs, radii, sizes, spacing } from '../tokens/metrics';
-import { DISCARD_CHANGES_REQUEST, useConfirm } from './DialogProvider';
+import { DISCARD_CHANGES_REQUEST, useConfirmation } from './DialogProvider';
 import { IconButton } from './IconButton';
 
 const ENTRANCE_DISTANCE = 240;
@@ -46,7 +46,7 @@ function SheetPanel({
 }: SheetProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const progress = useEntranceProgress(durationsMs.sheet);
   const translateY = progress.interpolate({
     inputRange: [0, 1],

@@ -13,7 +13,7 @@ import {
   SegmentedControl,
   spacing,
   Text,
-  useConfirm,
+  useConfirmation,
 } from '../../design-system';
 import { applyTeamSheet, setLineup } from '../../domain/lineup/teamSheet';
 import { getTeamName } from '../../domain/match/match';
@@ -37,7 +37,7 @@ function getSaveLabel(team: Team | null, starterCount: number): string {
 /** The form for the side, who is here and who starts. It also corrects an existing line-up. */
 export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement {
   const navigation = useNavigation();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const { match, editMatch } = useCurrentMatch();
   const squad = useSquadStore(state => state.record);
   const teamSheet = useTeamSheet(match, squad);

@@ -6,7 +6,7 @@ import {
   IconButton,
   sizes,
   spacing,
-  useConfirm,
+  useConfirmation,
 } from '../../design-system';
 import {
   getOfferedPeriod,
@@ -26,7 +26,7 @@ const LARGE_BUTTON_MIN_HEIGHT = 60;
 /** Reset and Start or Pause. At half-time, Start becomes "Play on" and "Start 2nd half". */
 export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactElement {
   const styles = useStyles();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const { match, editMatch } = useCurrentMatch();
   const isLive = match.status === 'live';
   const canReset = isLive || match.elapsedMs > 0;

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ADD_EVENT_LABEL, TimelineHeader } from '../../components/match/TimelineHeader';
 import { TimelineList } from '../../components/match/TimelineList';
-import { Button, Chip, Header, Screen, Sheet, spacing, useConfirm } from '../../design-system';
+import { Button, Chip, Header, Screen, Sheet, spacing, useConfirmation } from '../../design-system';
 import { finishMatch } from '../../domain/match/clock';
 import { formatResult } from '../../domain/match/result';
 import type { ScreenProps } from '../routes';
@@ -22,7 +22,7 @@ type SheetName = 'clock' | 'lengths' | 'timeline';
 const MATCH_ROUTE_NAMES = ['MatchDay', 'Lineup'];
 
 export function MatchDayScreen({ navigation }: ScreenProps<'MatchDay'>): ReactElement {
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const { match, isCreated, editMatch } = useCurrentMatch();
   const layout = useMatchDayLayout(Math.max(match.homeScore, match.awayScore));
   const timeline = useTimelineEditor(match, editMatch);

@@ -1,6 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DISCARD_CHANGES_REQUEST, showToast, useChoice, useConfirm } from '../../design-system';
+import {
+  DISCARD_CHANGES_REQUEST,
+  showToast,
+  useChoice,
+  useConfirmation,
+} from '../../design-system';
 import { isUnfinished } from '../../domain/match/match';
 import { useReopenMatch } from '../shared/match/useReopenMatch';
 import type { MatchForm } from './useMatchForm';
@@ -16,7 +21,7 @@ export interface MatchActions {
 export function useMatchActions(form: MatchForm): MatchActions {
   const navigation = useNavigation();
   const requestChoice = useChoice();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const reopenMatch = useReopenMatch();
   const [isSaving, setIsSaving] = useState(false);
 

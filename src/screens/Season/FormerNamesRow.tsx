@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { ListGroup, ListRow, useConfirm } from '../../design-system';
+import { ListGroup, ListRow, useConfirmation } from '../../design-system';
 import { findFormerNamesInUse, type SquadResult } from '../../domain/season/results';
 import { useSquadStore } from '../../state/hooks';
 
 /** Names the former team names under which results count, and offers to stop counting them. */
 export function FormerNamesRow({ results }: { results: SquadResult[] }): ReactElement | null {
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const formerTeamNames = useSquadStore(state => state.record.formerTeamNames);
   const updateSquad = useSquadStore(state => state.updateRecord);
   const nameList = findFormerNamesInUse(results, formerTeamNames ?? []).join(', ');

@@ -1,4 +1,4 @@
-import { useConfirm } from '../../design-system';
+import { useConfirmation } from '../../design-system';
 import type { PlayerDetails } from '../../domain/squad/playerForm';
 import { removePlayer, upsertPlayer } from '../../domain/squad/players';
 import type { Player } from '../../domain/squad/schema';
@@ -15,7 +15,7 @@ interface PlayerActions {
 export function usePlayerActions(): PlayerActions {
   const { idGenerator } = useServices();
   const { squadStore } = useAppStores();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
 
   function updatePlayers(update: (players: Player[]) => Player[]): void {
     const { record, updateRecord } = squadStore.getState();

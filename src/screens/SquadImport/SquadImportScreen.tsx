@@ -8,7 +8,7 @@ import {
   DoubleTapGuard,
   Header,
   showToast,
-  useConfirm,
+  useConfirmation,
 } from '../../design-system';
 import type { ImportRow } from '../../domain/squad/paste/importRow';
 import { parseSquadList } from '../../domain/squad/paste/parseSquadList';
@@ -38,7 +38,7 @@ function getSaveLabel(reviews: RowReview[]): string {
 
 export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): ReactElement {
   const { idGenerator } = useServices();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const { squadStore } = useAppStores();
   // A snapshot, so that the preview does not change while the screen closes after saving.
   const [players] = useState(() => squadStore.getState().record.players);

@@ -2,7 +2,13 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CARD_LABELS } from '../../../components/match/CardMark';
 import { GOAL_KIND_LABELS } from '../../../components/match/EventRow';
-import { Button, SegmentedControl, Sheet, TextField, useConfirm } from '../../../design-system';
+import {
+  Button,
+  SegmentedControl,
+  Sheet,
+  TextField,
+  useConfirmation,
+} from '../../../design-system';
 import {
   canHaveAssist,
   createEventForm,
@@ -42,7 +48,7 @@ export function EventSheet({
   onDelete,
   onClose,
 }: EventSheetProps): ReactElement {
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const [initialForm] = useState(() => createEventForm(event, match));
   const [form, setForm] = useState(initialForm);
   const { event: editedEvent, errors } = parseEventForm(form, event, match);

@@ -1,12 +1,12 @@
 import { useCallback } from 'react';
-import { useConfirm } from '../../../design-system';
+import { useConfirmation } from '../../../design-system';
 import { formatMatchTitle } from '../../../domain/match/result';
 import type { Match } from '../../../domain/match/schema';
 import { useMatchStore } from '../../../state/hooks';
 
 /** Returns a function that deletes a match once the user confirms. */
 export function useDeleteMatch(): (match: Match) => Promise<void> {
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const deleteMatch = useMatchStore(state => state.deleteMatch);
 
   return useCallback(

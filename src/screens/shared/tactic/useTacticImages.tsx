@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useCaptureImage } from '../../../components/capture/CaptureProvider';
-import { showToast, useConfirm } from '../../../design-system';
+import { showToast, useConfirmation } from '../../../design-system';
 import { createExportPages } from '../../../domain/tactic/exportPages';
 import type { TacticContent } from '../../../domain/tactic/tactic';
 import { createFileName } from '../../../domain/text/fileName';
@@ -25,7 +25,7 @@ export interface TacticImages {
 export function useTacticImages(): TacticImages {
   const { photoLibrary, shareSheet } = useServices();
   const captureImage = useCaptureImage();
-  const requestConfirmation = useConfirm();
+  const requestConfirmation = useConfirmation();
   const [busyAction, setBusyAction] = useState<ImageAction | null>(null);
   const isBusyRef = useRef(false);
 
