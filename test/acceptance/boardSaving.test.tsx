@@ -85,6 +85,19 @@ describe('Save', () => {
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 
+  it('has nothing to discard once Retry has stored a failed save', async () => {
+    const { store } = await launchBoard();
+    await pressControl('+ Token');
+    store.isWriteFailing = true;
+    await saveBoard('Corner A');
+    store.isWriteFailing = false;
+
+    await pressControl('Retry');
+    await pressControl('Back');
+
+    expect(screen.getByTestId('open-board')).toBeOnTheScreen();
+  });
+
   it('creates one record when a failed save is repeated', async () => {
     const { store } = await launchBoard();
     store.isWriteFailing = true;

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { showToast } from '../../../design-system';
 import { extractBoard } from '../../../domain/board/extractBoard';
 import type { Board } from '../../../domain/board/schema';
@@ -17,12 +17,24 @@ interface SavedTactic {
 
 export function useSavedTactic(initialTacticId: string | null, newBoard: Board): SavedTactic {
   const { clock, idGenerator } = useServices();
-  const { tacticStore } = useAppStores();
+  const { tacticStore, writeQueue } = useAppStores();
   const [tacticId, setTacticId] = useState(initialTacticId);
   const tactic = useTacticStore(({ tacticsById }) =>
     tacticId === null ? undefined : tacticsById.get(tacticId),
   );
   const [savedBoard, setSavedBoard] = useState(() => extractBoard(tactic ?? newBoard));
+  // The board of a failed save. Its write stays queued, so a later retry can still store it.
+  const [queuedBoard, setQueuedBoard] = useState<Board | null>(null);
+
+  useEffect(
+    () =>
+      writeQueue.subscribe(event => {
+        if (event === 'recovered' && queuedBoard) {
+          setSavedBoard(queuedBoard);
+        }
+      }),
+    [writeQueue, queuedBoard],
+  );
 
   async function saveTactic(name: string, board: Board, orientation: Orientation): Promise<void> {
     const content = { name, orientation, ...board };
@@ -31,7 +43,9 @@ export function useSavedTactic(initialTacticId: string | null, newBoard: Board):
       : createTactic(content, idGenerator.createId(), clock.getNowMs());
     // The id is kept even if the write fails, so that saving again creates no second record.
     setTacticId(nextTactic.id);
-    if (await tacticStore.getState().saveTactics([nextTactic])) {
+    const isStored = await tacticStore.getState().saveTactics([nextTactic]);
+    setQueuedBoard(isStored ? null : board);
+    if (isStored) {
       setSavedBoard(board);
       showToast({ message: 'Saved', tone: 'success' });
     }
