@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
+import { useFieldBoxStyle } from '../hooks/useFieldBoxStyle';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { createThemedStyles } from '../themes/createThemedStyles';
 import { useTheme } from '../themes/ThemeProvider';
-import { radii, sizes, spacing } from '../tokens/metrics';
+import { spacing } from '../tokens/metrics';
 import { fontFamilies, maxFontScales } from '../tokens/typography';
 import { Field, type FieldProps } from './Field';
 
@@ -40,6 +41,7 @@ export function TextField({
   const styles = useStyles();
   const { colors, isDark } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
+  const boxStyle = useFieldBoxStyle({ error, isFocused, isLabelHidden });
 
   // Inside an Overlay, value arrives one commit after the keystroke, and TextInput would restore
   // the previous text and move the cursor. It therefore shows the typed text until value changes.
@@ -50,14 +52,7 @@ export function TextField({
 
   return (
     <Field label={isLabelHidden ? undefined : label} detail={detail} error={error} style={style}>
-      <View
-        style={[
-          styles.box,
-          isLabelHidden && styles.quietBox,
-          isFocused && styles.focusedBox,
-          error ? styles.invalidBox : null,
-        ]}
-      >
+      <View style={boxStyle}>
         {icon && (
           <View style={styles.icon}>
             <Icon name={icon} size={20} color="textSubdued" />
@@ -92,18 +87,12 @@ export function TextField({
   );
 }
 
+/** A TextField for a whole number, which typing replaces. */
+export function NumberField(props: TextFieldProps): ReactElement {
+  return <TextField inputMode="numeric" selectTextOnFocus {...props} />;
+}
+
 const useStyles = createThemedStyles(colors => ({
-  box: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    borderWidth: sizes.border,
-    borderColor: colors.outline,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surface,
-  },
-  quietBox: { borderColor: colors.divider },
-  focusedBox: { borderColor: colors.primary },
-  invalidBox: { borderColor: colors.destructive },
   icon: { paddingLeft: spacing.md, marginRight: -spacing.xs },
   input: {
     flex: 1,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button, Chip, Field, Sheet, spacing, Text, TextField } from '../../design-system';
+import { Button, Chip, Field, NumberField, Sheet, spacing, Text } from '../../design-system';
 import {
   CLOCK_MINUTES_RANGE,
   CLOCK_SECONDS_RANGE,
@@ -57,22 +57,18 @@ export function ClockSheet({ onClose }: { onClose(): void }): ReactElement {
       }
     >
       <View style={styles.row}>
-        <TextField
+        <NumberField
           label="Minutes"
           value={minutesInput}
           error={minutes.error}
-          keyboardType="number-pad"
-          selectTextOnFocus
           style={styles.fill}
           testID="clock-minutes-input"
           onChangeText={setMinutesInput}
         />
-        <TextField
+        <NumberField
           label="Seconds"
           value={secondsInput}
           error={seconds.error}
-          keyboardType="number-pad"
-          selectTextOnFocus
           style={styles.fill}
           testID="clock-seconds-input"
           onChangeText={setSecondsInput}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, SegmentedControl, Sheet, spacing, Text, TextField } from '../../design-system';
+import { Button, NumberField, SegmentedControl, Sheet, spacing, Text } from '../../design-system';
 import { PERIOD_LENGTH_MINUTES_RANGE } from '../../domain/match/schema';
 import { parseInteger } from '../../domain/text/fields';
 import { useSettingsStore } from '../../state/hooks';
@@ -48,12 +48,10 @@ export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElemen
         />
       }
     >
-      <TextField
+      <NumberField
         label="Minutes in each half"
         value={halfInput}
         error={half.error}
-        keyboardType="number-pad"
-        selectTextOnFocus
         testID="half-length-input"
         onChangeText={setHalfInput}
       />
@@ -64,12 +62,10 @@ export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElemen
         style={styles.presets}
         onChange={minutes => setHalfInput(String(minutes))}
       />
-      <TextField
+      <NumberField
         label="Minutes in each half of extra time"
         value={extraTimeInput}
         error={extraTime.error}
-        keyboardType="number-pad"
-        selectTextOnFocus
         testID="extra-time-length-input"
         onChangeText={setExtraTimeInput}
       />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useElapsedMs } from '../../components/match/useElapsedMs';
-import { TextField } from '../../design-system';
+import { NumberField } from '../../design-system';
 import { splitDuration } from '../../domain/match/clock';
 import type { MatchForm } from './useMatchForm';
 
@@ -19,12 +19,10 @@ export function ClockField({ name, form, style }: ClockFieldProps): ReactElement
   const [textAtFocus, setTextAtFocus] = useState<string | null>(null);
 
   return (
-    <TextField
+    <NumberField
       label={LABELS[name]}
       value={form.inputs[name] ?? textAtFocus ?? clockText}
       error={form.errors[name]}
-      inputMode="numeric"
-      selectTextOnFocus
       style={style}
       onFocus={() => setTextAtFocus(clockText)}
       onBlur={() => setTextAtFocus(null)}

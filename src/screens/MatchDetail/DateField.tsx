@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { Field, Icon, spacing, Text, Touchable } from '../../design-system';
+import { Field, Icon, spacing, Text, Touchable, useFieldBoxStyle } from '../../design-system';
 import { formatDate, replaceCalendarDay } from '../../domain/history/dates';
 import { useServices } from '../../services/ServicesContext';
-import { useFieldBoxStyle } from './useFieldBoxStyle';
 import type { MatchForm } from './useMatchForm';
 
 interface DateFieldProps {

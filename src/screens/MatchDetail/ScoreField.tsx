@@ -6,12 +6,12 @@ import {
   IconButton,
   sizes,
   typography,
+  useFieldBoxStyle,
   useTheme,
 } from '../../design-system';
 import { getScore } from '../../domain/match/match';
 import { SCORE_RANGE } from '../../domain/match/schema';
 import type { Team } from '../../domain/shared/schema';
-import { useFieldBoxStyle } from './useFieldBoxStyle';
 import type { MatchForm } from './useMatchForm';
 
 interface ScoreFieldProps {
