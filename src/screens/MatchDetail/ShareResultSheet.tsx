@@ -8,7 +8,6 @@ import {
   ListRow,
   radii,
   Sheet,
-  showToast,
   sizes,
   spacing,
   ThemeProvider,
@@ -18,12 +17,14 @@ import { createResultCard, createScorelessCard } from '../../domain/history/resu
 import type { Match } from '../../domain/match/schema';
 import { createFileName } from '../../domain/text/fileName';
 import { useServices } from '../../services/ServicesContext';
+import { useExclusiveAction } from '../shared/useExclusiveAction';
 import { RESULT_CARD_SIZE, ResultCard } from './ResultCard';
 
 /** The height of the sheet's title, button and margins, and of its option row. */
 const SHEET_CHROME_HEIGHT = 190;
 const OPTION_HEIGHT = 110;
 const PREVIEW_SIZE_RANGE = { min: 160, max: 440 };
+const FAILURE_MESSAGES = { share: 'Couldn’t share the card. Try again.' };
 
 interface ShareResultSheetProps {
   match: Match;
@@ -37,7 +38,7 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
   const captureImage = useCaptureImage();
   const { width, height, isLandscape, isShort } = useWindowLayout();
   const [isScoreHidden, setIsScoreHidden] = useState(false);
-  const [isSharing, setIsSharing] = useState(false);
+  const { busyAction, runAction } = useExclusiveAction(FAILURE_MESSAGES);
 
   const content = isScoreHidden
     ? createScorelessCard(match)
@@ -52,26 +53,19 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
   const previewSize = Math.max(PREVIEW_SIZE_RANGE.min, freeSize);
 
   async function shareCard(): Promise<void> {
-    setIsSharing(true);
-    try {
-      const fileName = createFileName(content.title, 'png');
-      await captureImage({
-        fileName,
-        width: RESULT_CARD_SIZE,
-        height: RESULT_CARD_SIZE,
-        renderContent: scale => <ResultCard content={content} scale={scale} />,
-      });
-      await shareSheet.shareFiles({
-        fileNames: [fileName],
-        mimeType: 'image/png',
-        title: content.title,
-      });
-      onClose();
-    } catch {
-      showToast({ tone: 'error', message: 'Couldn’t share the card. Try again.' });
-    } finally {
-      setIsSharing(false);
-    }
+    const fileName = createFileName(content.title, 'png');
+    await captureImage({
+      fileName,
+      width: RESULT_CARD_SIZE,
+      height: RESULT_CARD_SIZE,
+      renderContent: scale => <ResultCard content={content} scale={scale} />,
+    });
+    await shareSheet.shareFiles({
+      fileNames: [fileName],
+      mimeType: 'image/png',
+      title: content.title,
+    });
+    onClose();
   }
 
   return (
@@ -82,10 +76,10 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
         <Button
           label="Share card"
           icon="share"
-          isBusy={isSharing}
+          isBusy={busyAction !== null}
           style={styles.fill}
           testID="result-card-share"
-          onPress={shareCard}
+          onPress={() => runAction('share', shareCard)}
         />
       }
     >
@@ -107,7 +101,7 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
             description="Also hides scorers, half-time and penalties."
             icon="hide"
             isChecked={isScoreHidden}
-            isDisabled={isSharing}
+            isDisabled={busyAction !== null}
             onPress={() => setIsScoreHidden(!isScoreHidden)}
           />
         </ListGroup>

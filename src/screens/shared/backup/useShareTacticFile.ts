@@ -1,8 +1,11 @@
-import { useState } from 'react';
-import { showToast } from '../../../design-system';
 import type { Tactic } from '../../../domain/tactic/schema';
 import { useServices } from '../../../services/ServicesContext';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { useBackupActions } from './useBackupActions';
+
+const FAILURE_MESSAGES = {
+  share: 'Couldn’t share this tactic. Check that your device has free space.',
+};
 
 interface TacticFileSharing {
   /** Opens the share sheet with tactic as a backup file. It reports a failure and never rejects. */
@@ -13,26 +16,18 @@ interface TacticFileSharing {
 export function useShareTacticFile(): TacticFileSharing {
   const { shareSheet } = useServices();
   const { createTacticFile } = useBackupActions();
-  const [isSharing, setIsSharing] = useState(false);
+  const { busyAction, runAction } = useExclusiveAction(FAILURE_MESSAGES);
 
   async function shareTacticFile(tactic: Tactic): Promise<void> {
-    setIsSharing(true);
-    try {
+    await runAction('share', async () => {
       const { fileName } = await createTacticFile(tactic);
       await shareSheet.shareFiles({
         fileNames: [fileName],
         mimeType: 'application/json',
         title: tactic.name,
       });
-    } catch {
-      showToast({
-        tone: 'error',
-        message: 'Couldn’t share this tactic. Check that your device has free space.',
-      });
-    } finally {
-      setIsSharing(false);
-    }
+    });
   }
 
-  return { shareTacticFile, isSharing };
+  return { shareTacticFile, isSharing: busyAction !== null };
 }

@@ -1,10 +1,10 @@
-import { useRef, useState } from 'react';
 import { useCaptureImage } from '../../../components/capture/CaptureProvider';
 import { showToast, useConfirmation } from '../../../design-system';
 import { createExportPages } from '../../../domain/tactic/exportPages';
 import type { TacticContent } from '../../../domain/tactic/tactic';
 import { createFileName } from '../../../domain/text/fileName';
 import { useServices } from '../../../services/ServicesContext';
+import { useExclusiveAction } from '../useExclusiveAction';
 import { ExportImage } from './ExportImage';
 
 type ImageAction = 'export' | 'share';
@@ -26,8 +26,7 @@ export function useTacticImages(): TacticImages {
   const { photoLibrary, shareSheet } = useServices();
   const captureImage = useCaptureImage();
   const requestConfirmation = useConfirmation();
-  const [busyAction, setBusyAction] = useState<ImageAction | null>(null);
-  const isBusyRef = useRef(false);
+  const { busyAction, runAction } = useExclusiveAction(FAILURE_MESSAGES);
 
   async function capturePages(content: TacticContent): Promise<string[]> {
     const pages = createExportPages(content);
@@ -54,21 +53,21 @@ export function useTacticImages(): TacticImages {
       cancelLabel: 'Not now',
     });
     if (isConfirmed) {
-      await photoLibrary.openSettings();
+      await runAction('export', () => photoLibrary.openSettings());
     }
   }
 
-  async function savePages(content: TacticContent): Promise<void> {
+  async function savePages(content: TacticContent): Promise<'saved' | 'denied'> {
     const fileNames = await capturePages(content);
     for (const fileName of fileNames) {
       if ((await photoLibrary.savePng(fileName)) === 'denied') {
-        setBusyAction(null);
-        return offerSettings();
+        return 'denied';
       }
     }
     const message =
       fileNames.length > 1 ? `Saved ${fileNames.length} pictures to Photos` : 'Saved to Photos';
     showToast({ tone: 'success', message });
+    return 'saved';
   }
 
   async function sharePages(content: TacticContent): Promise<void> {
@@ -76,25 +75,15 @@ export function useTacticImages(): TacticImages {
     await shareSheet.shareFiles({ fileNames, mimeType: 'image/png', title: content.name });
   }
 
-  async function runAction(action: ImageAction, performAction: () => Promise<void>): Promise<void> {
-    if (isBusyRef.current) {
-      return;
-    }
-    isBusyRef.current = true;
-    setBusyAction(action);
-    try {
-      await performAction();
-    } catch {
-      showToast({ tone: 'error', message: FAILURE_MESSAGES[action] });
-    } finally {
-      isBusyRef.current = false;
-      setBusyAction(null);
-    }
-  }
-
   return {
     busyAction,
-    exportToPhotos: content => runAction('export', () => savePages(content)),
-    shareImages: content => runAction('share', () => sharePages(content)),
+    async exportToPhotos(content) {
+      if ((await runAction('export', () => savePages(content))) === 'denied') {
+        await offerSettings();
+      }
+    },
+    async shareImages(content) {
+      await runAction('share', () => sharePages(content));
+    },
   };
 }

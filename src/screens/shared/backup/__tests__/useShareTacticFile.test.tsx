@@ -16,7 +16,7 @@ import { useShareTacticFile } from '../useShareTacticFile';
 const TACTIC = createTacticFixture({ name: 'Corner 1/2: short' });
 const FILE_NAME = 'Corner 1 2 short.chalkwhistle.json';
 
-async function shareTactic(services: FakeServices) {
+function renderSharing(services: FakeServices) {
   const stores = createAppStores(services);
   function Providers({ children }: { children: ReactNode }) {
     return (
@@ -25,8 +25,12 @@ async function shareTactic(services: FakeServices) {
       </ServicesContext>
     );
   }
-  const { result } = renderHook(useShareTacticFile, { wrapper: Providers });
-  await act(() => result.current.shareTacticFile(TACTIC));
+  return renderHook(useShareTacticFile, { wrapper: Providers }).result.current;
+}
+
+async function shareTactic(services: FakeServices) {
+  const { shareTacticFile } = renderSharing(services);
+  await act(() => shareTacticFile(TACTIC));
 }
 
 it('shares a file that is named after the tactic', async () => {
@@ -49,6 +53,15 @@ it('writes a backup of that tactic alone', async () => {
   const document = createDocumentFixture(services.fileStorage.files.get(FILE_NAME)!);
   const { backup } = await readBackupFile(document);
   expect(backup).toMatchObject({ tactics: [TACTIC], matches: [], squad: null, settings: null });
+});
+
+it('opens one share sheet for two calls before a render', async () => {
+  const services = createFakeServices();
+  const { shareTacticFile } = renderSharing(services);
+
+  await act(() => Promise.all([shareTacticFile(TACTIC), shareTacticFile(TACTIC)]));
+
+  expect(services.shareSheet.shareFiles).toHaveBeenCalledTimes(1);
 });
 
 it('reports a failed write', async () => {
