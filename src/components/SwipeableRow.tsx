@@ -17,6 +17,7 @@ import {
   Touchable,
   useReducedMotion,
 } from '../design-system';
+import { clampNumber } from '../domain/shared/clampNumber';
 
 const DELETE_BUTTON_WIDTH = 88;
 const SWIPE_THRESHOLD = 10;
@@ -102,7 +103,7 @@ export function SwipeableRow({
         setIsSwiping(true);
       },
       onPanResponderMove(_event, { dx }) {
-        currentX.current = Math.min(0, Math.max(-DELETE_BUTTON_WIDTH, startX + dx));
+        currentX.current = clampNumber(startX + dx, -DELETE_BUTTON_WIDTH, 0);
         translateX.setValue(currentX.current);
       },
       onPanResponderTerminationRequest: () => false,

@@ -13,6 +13,7 @@ import {
 import { writeBackupFile } from '../persistence/backup/writeBackupFile';
 import type { Services } from '../services/types';
 import type { AppStores } from './appStores';
+import { removeCacheFile } from './removeCacheFile';
 
 export type { Progress, TaskOptions } from '../persistence/backup/batchRunner';
 export {
@@ -69,11 +70,6 @@ export function createBackupActions(
     };
   }
 
-  /** A file that cannot be removed is harmless: the system purges the cache directory. */
-  function removeFile(fileName: string): Promise<void> {
-    return fileStorage.remove(fileName).catch(() => undefined);
-  }
-
   async function createFile(
     fileName: string,
     backup: Backup,
@@ -83,7 +79,7 @@ export function createBackupActions(
       const byteCount = await writeBackupFile(fileStorage, fileName, backup, options);
       return { fileName, byteCount, backup };
     } catch (error) {
-      await removeFile(fileName);
+      await removeCacheFile(fileStorage, fileName);
       throw error;
     }
   }
@@ -92,7 +88,7 @@ export function createBackupActions(
     const { tacticsById, saveTactics } = tacticStore.getState();
     const staleThumbnails = tactics.flatMap(({ id }) => tacticsById.get(id)?.thumbnailUri ?? []);
     await assertStored(saveTactics(tactics));
-    await Promise.all(staleThumbnails.map(removeFile));
+    await Promise.all(staleThumbnails.map(fileName => removeCacheFile(fileStorage, fileName)));
   }
 
   return {

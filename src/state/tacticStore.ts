@@ -3,6 +3,7 @@ import type { Tactic } from '../domain/tactic/schema';
 import { encodeRecord } from '../persistence/recordCodec';
 import { getRecordKey, TACTIC_RECORDS } from '../persistence/recordTypes';
 import { omitRecord, putRecords, type RecordMap } from './recordMap';
+import { removeCacheFile } from './removeCacheFile';
 import type { StoreContext } from './storeContext';
 
 export interface TacticState {
@@ -35,8 +36,7 @@ export function createTacticStore({
       set({ tacticsById: omitRecord(get().tacticsById, tacticId) });
       const isRemoved = await writeQueue.remove(getRecordKey(TACTIC_RECORDS, tacticId));
       if (thumbnailFileName) {
-        // A file that cannot be removed is harmless: the system purges the cache directory.
-        await fileStorage.remove(thumbnailFileName).catch(() => undefined);
+        await removeCacheFile(fileStorage, thumbnailFileName);
       }
       return isRemoved;
     },

@@ -4,6 +4,7 @@ import { pitchColors, radii, useTheme } from '../../design-system';
 import type { BoardItem, PitchPoint, Step } from '../../domain/board/schema';
 import type { Piece } from '../../domain/geometry/pitch';
 import type { Projection } from '../../domain/geometry/projection';
+import { clampNumber } from '../../domain/shared/clampNumber';
 import { ActiveStrokeLayer, type ActiveStrokeHandle } from './layers/ActiveStrokeLayer';
 import { PieceLayer, type PieceAccessibility } from './layers/PieceLayer';
 import { PitchLayer } from './layers/PitchLayer';
@@ -94,9 +95,7 @@ export function BoardView({
   if (!(scale > 0)) {
     return <View />;
   }
-  const borderRadius = hasFrame
-    ? Math.min(radii.md, Math.max(radii.xs, FRAME_RADIUS_METRES * scale))
-    : 0;
+  const borderRadius = hasFrame ? clampNumber(FRAME_RADIUS_METRES * scale, radii.xs, radii.md) : 0;
   const layerProps = {
     projection,
     isSubject,

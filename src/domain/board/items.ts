@@ -1,10 +1,6 @@
-import {
-  clampNumber,
-  getVisibleBounds,
-  PITCH_LENGTH_METRES,
-  PITCH_WIDTH_METRES,
-} from '../geometry/pitch';
+import { getVisibleBounds, PITCH_LENGTH_METRES, PITCH_WIDTH_METRES } from '../geometry/pitch';
 import { roundPitchPoint } from '../geometry/vector';
+import { clampNumber } from '../shared/clampNumber';
 import { parseName, type FieldResult } from '../text/fields';
 import { normalizeText } from '../text/text';
 import { clampPiece } from './clampBoard';

@@ -1,4 +1,5 @@
 import type { BoardItem, PitchPoint, PitchView, Token } from '../board/schema';
+import { clampNumber } from '../shared/clampNumber';
 import { countCharacters } from '../text/text';
 
 export const PITCH_LENGTH_METRES = 105;
@@ -74,11 +75,6 @@ export function getHalfExtent(piece: Piece): PitchPoint {
     case 'note':
       return createHalfExtent(getNoteRadiusMetres(piece.text));
   }
-}
-
-/** Returns value limited to [min, max], or the midpoint if min exceeds max. */
-export function clampNumber(value: number, min: number, max: number): number {
-  return min > max ? (min + max) / 2 : Math.min(Math.max(value, min), max);
 }
 
 /** Returns the position nearest to point at which the whole of piece is inside pitchView. */

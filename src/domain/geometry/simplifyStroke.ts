@@ -1,8 +1,9 @@
 import simplify from 'simplify-js';
 import type { PitchPoint, PitchView } from '../board/schema';
+import { clampNumber } from '../shared/clampNumber';
 import { getElement } from '../shared/getElement';
 import { createCurveSegment, sampleCurveSegment } from './curve';
-import { clampNumber, getVisibleBounds, PITCH_LENGTH_METRES } from './pitch';
+import { getVisibleBounds, PITCH_LENGTH_METRES } from './pitch';
 import {
   getDistanceToPolyline,
   getPolylineLength,

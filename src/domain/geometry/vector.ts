@@ -1,5 +1,6 @@
 import type { PitchPoint } from '../board/schema';
-import { clampNumber, PITCH_LENGTH_METRES, PITCH_WIDTH_METRES } from './pitch';
+import { clampNumber } from '../shared/clampNumber';
+import { PITCH_LENGTH_METRES, PITCH_WIDTH_METRES } from './pitch';
 
 /**
  * A position or displacement in metres, along the axes of PitchPoint. Distances and angles are

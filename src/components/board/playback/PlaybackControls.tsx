@@ -10,6 +10,7 @@ import {
   Touchable,
   useReducedMotion,
 } from '../../../design-system';
+import { clampNumber } from '../../../domain/shared/clampNumber';
 import type { Playback } from './usePlayback';
 
 const GAP = spacing.xs;
@@ -56,7 +57,7 @@ function StepSelector({ playback }: PlaybackProps): ReactElement {
 
   useEffect(() => {
     const centredOffset = stepIndex * STEP_INTERVAL + (sizes.touchTarget - viewportWidth) / 2;
-    const offset = Math.max(0, Math.min(centredOffset, contentWidth - viewportWidth));
+    const offset = clampNumber(centredOffset, 0, contentWidth - viewportWidth);
     scrollViewRef.current?.scrollTo({ x: offset, animated: !isMotionReduced });
   }, [stepIndex, viewportWidth, contentWidth, isMotionReduced]);
 

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { Tactic } from '../../../domain/tactic/schema';
 import { getThumbnailFileName } from '../../../domain/tactic/tactic';
 import type { FileStorage } from '../../../services/types';
+import { removeCacheFile } from '../../../state/removeCacheFile';
 import type { TacticState } from '../../../state/tacticStore';
 
 interface ThumbnailQueueOptions {
@@ -54,8 +55,7 @@ export function createThumbnailQueue({
     const uris = new Map(uriStore.getState());
     uris.delete(fileName);
     uriStore.setState(uris, true);
-    // A file that cannot be removed is harmless: the system purges the cache directory.
-    await fileStorage.remove(fileName).catch(() => undefined);
+    await removeCacheFile(fileStorage, fileName);
   }
 
   /** Sets thumbnailUri, and nothing else, on the latest value of a tactic. */
