@@ -35,7 +35,7 @@ export interface LaunchRecords {
   rejectedRecords: RejectedRecord[];
 }
 
-export interface HistoryRecords {
+interface HistoryRecords {
   tactics: Tactic[];
   matches: Match[];
   rejectedRecords: RejectedRecord[];

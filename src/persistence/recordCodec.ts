@@ -4,7 +4,7 @@ import type { RecordSchema } from './recordTypes';
 /** The version of every stored record. Raising it requires a migration in decodeRecord. */
 export const FORMAT_VERSION = 1;
 
-export type DecodeResult<Value> =
+type DecodeResult<Value> =
   { status: 'valid'; value: Value } | { status: 'unreadable' } | { status: 'newer-format' };
 
 const versionedJsonSchema = v.pipe(

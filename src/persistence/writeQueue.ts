@@ -1,10 +1,10 @@
 import type { Store } from '../services/types';
 
 /** Below the specified 500 ms, so that a late timer still meets that limit. */
-export const WRITE_DEBOUNCE_MS = 400;
+const WRITE_DEBOUNCE_MS = 400;
 const MAX_BATCH_SIZE = 100;
 
-export type WriteEvent = 'failed' | 'recovered' | 'locked';
+type WriteEvent = 'failed' | 'recovered' | 'locked';
 
 export interface WriteOptions {
   /** Delays the write by at most WRITE_DEBOUNCE_MS, counted from the first unsaved change. */

@@ -16,7 +16,7 @@ export interface Clock {
   getNowMs(): number;
 }
 
-export interface IdGenerator {
+interface IdGenerator {
   createId(): string;
 }
 

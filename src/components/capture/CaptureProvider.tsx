@@ -15,7 +15,7 @@ import { useServices } from '../../services/ServicesContext';
 /** Pixels per design point, on every device. */
 const IMAGE_SCALE = 2;
 
-export interface CaptureRequest {
+interface CaptureRequest {
   fileName: string;
   /** The image size in design points. The PNG has twice as many pixels. */
   width: number;

@@ -19,7 +19,7 @@ const VARIANTS = {
 
 export type ButtonVariant = keyof typeof VARIANTS;
 
-export interface ButtonProps {
+interface ButtonProps {
   label: string;
   onPress(): void;
   variant?: ButtonVariant;

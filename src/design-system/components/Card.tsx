@@ -42,16 +42,14 @@ export function Card(props: CardProps): ReactElement {
 }
 
 interface PressableCardProps extends CardProps {
-  /** The accessible name. Without it, screen readers read the card's text. */
-  label?: string;
   onPress(): void;
 }
 
-/** A Card that is one large button. */
+/** A Card that is one large button. Its text is its accessible name. */
 export function PressableCard(props: PressableCardProps): ReactElement {
   return (
     <RaisedTouchable
-      aria-label={props.label}
+      aria-label={undefined}
       borderRadius={radii.md}
       style={props.style}
       surfaceStyle={useSurfaceStyle(props)}

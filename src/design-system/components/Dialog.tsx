@@ -9,7 +9,7 @@ import { durationsMs, spacing } from '../tokens/metrics';
 import { Button, type ButtonVariant } from './Button';
 import { Card } from './Card';
 
-export interface DialogOption<Value> {
+interface DialogOption<Value> {
   value: Value;
   label: string;
   /** Defaults to primary for the first option and to secondary for the others. */

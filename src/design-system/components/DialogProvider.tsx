@@ -13,7 +13,7 @@ import { Dialog, type DialogRequest } from './Dialog';
 
 type RequestChoice = <Value>(request: DialogRequest<Value>) => Promise<Value | null>;
 
-export interface ConfirmationRequest {
+interface ConfirmationRequest {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -95,11 +95,7 @@ function SheetPanel({
           </View>
         )}
         <View style={[styles.body, isTitleHidden && styles.inlineBody]}>
-          <FormScrollView
-            bounces={false}
-
-            contentContainerStyle={styles.content}
-          >
+          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
             {children}
           </FormScrollView>
           {footer ? (

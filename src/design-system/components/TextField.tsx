@@ -9,7 +9,7 @@ import { spacing } from '../tokens/metrics';
 import { fontFamilies, maxFontScales } from '../tokens/typography';
 import { Field, type FieldProps } from './Field';
 
-export interface TextFieldProps
+interface TextFieldProps
   extends Omit<TextInputProps, 'style' | 'children' | 'maxLength'>, Omit<FieldProps, 'children'> {
   /** The accessible name, and the visible label unless isLabelHidden is set. */
   label: string;

@@ -18,7 +18,7 @@ const TONES = {
 
 const ACTION_DURATION_MS = 8000;
 
-export interface ToastRequest {
+interface ToastRequest {
   message: string;
   tone: keyof typeof TONES;
   action?: { label: string; onPress(): void };

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export interface WindowLayout {
+interface WindowLayout {
   width: number;
   height: number;
   fontScale: number;

@@ -2,7 +2,7 @@ import { createContext, useContext, type ReactElement, type ReactNode } from 're
 import { useColorScheme } from 'react-native';
 import { darkColors, lightColors, type ThemeColors } from '../tokens/colors';
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: ThemeColors;
 }

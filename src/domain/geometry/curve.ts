@@ -13,7 +13,7 @@ import {
 } from './vector';
 
 /** A cubic Bézier segment. */
-export interface CurveSegment {
+interface CurveSegment {
   start: Vector;
   startControl: Vector;
   endControl: Vector;

@@ -15,7 +15,7 @@ export interface EventForm {
   assist: Participant;
 }
 
-export interface EventFormResult {
+interface EventFormResult {
   /** Null if any field has an error. */
   event: MatchEvent | null;
   errors: Record<'minute' | 'player' | 'assist', string | null>;

@@ -3,7 +3,7 @@ import type { Team } from '../shared/schema';
 import { formatTimestamp } from '../shared/timestamp';
 import type { Match } from './schema';
 
-export type MatchDefaults = Pick<
+type MatchDefaults = Pick<
   Settings,
   'defaultHomeName' | 'defaultAwayName' | 'halfLengthMinutes' | 'extraTimeLengthMinutes'
 >;

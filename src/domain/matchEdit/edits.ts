@@ -7,7 +7,7 @@ import { parseFields, type FieldInputs, type FieldName, type ParsedFields } from
 type Timeline = Pick<Match, 'homeScore' | 'awayScore' | 'events' | 'shootOutKicks'>;
 
 /** The unsaved changes of Match Detail. Whatever is absent keeps its stored value. */
-export interface MatchEdits {
+interface MatchEdits {
   inputs: FieldInputs;
   /** Set once the timeline is edited directly. The score inputs apply on top of it. */
   timeline?: Timeline;

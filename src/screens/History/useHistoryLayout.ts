@@ -4,7 +4,7 @@ import { sizes, spacing, useWindowLayout } from '../../design-system';
 export const SIDEBAR_WIDTH = 332;
 const MIN_SIDEBAR_WINDOW_WIDTH = 660;
 
-export interface HistoryLayout {
+interface HistoryLayout {
   /** True if the segments, the search field and the season card stand beside the list. */
   hasSidebar: boolean;
   /** The width of a full row, without the screen margins. */

@@ -10,7 +10,7 @@ import { isUnfinished } from '../../domain/match/match';
 import { useReopenMatch } from '../shared/match/useReopenMatch';
 import type { MatchForm } from './useMatchForm';
 
-export interface MatchActions {
+interface MatchActions {
   isSaving: boolean;
   /** Saves the form and closes the screen. After a failed write the screen stays open. */
   saveAndClose(): Promise<void>;

@@ -83,7 +83,7 @@ export async function revealLineTypes(page: Page) {
   }
 }
 
-export async function selectLineType(page: Page, label: string) {
+async function selectLineType(page: Page, label: string) {
   await revealLineTypes(page);
   await tapControl(page, label);
 }

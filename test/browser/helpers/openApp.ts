@@ -19,10 +19,6 @@ afterEach(async () => {
 
 afterAll(() => browser.close());
 
-export function getBrowser() {
-  return browser;
-}
-
 /** Opens the app as a fresh install. An uncaught page error fails the test. */
 export async function openApp(options: PageOptions = {}) {
   const page = await createTouchPage(browser, options);

@@ -4,7 +4,7 @@ import { createInterface } from 'node:readline';
 const VITE_COMMAND = 'node_modules/vite/bin/vite.js';
 const CONFIG_ARGUMENTS = ['--config', 'dev/vite.config.mts'];
 
-export interface PreviewServer {
+interface PreviewServer {
   origin: string;
   stop(): void;
 }

@@ -5,7 +5,7 @@ import { useServices } from '../../../services/ServicesContext';
 import { useMatchStore, useSettingsStore } from '../../../state/hooks';
 import { selectUnfinishedMatch, type MatchUpdate } from '../../../state/matchStore';
 
-export interface CurrentMatch {
+interface CurrentMatch {
   /** The unfinished match, or an unsaved 0–0 match with the defaults of the settings. */
   match: Match;
   /** False until the first edit has created the match. */

@@ -16,7 +16,7 @@ export type MatchChangeHandler = (update: (match: Match) => Match) => void;
 
 type OpenSheet = { type: 'add' | 'shoot-out' } | { type: 'event'; event: MatchEvent };
 
-export interface TimelineEditor {
+interface TimelineEditor {
   listProps: TimelineListProps;
   openAddSheet(): void;
   /** Render it where a rotation does not remount it, so that its input is kept. */

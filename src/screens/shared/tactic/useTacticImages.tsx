@@ -14,7 +14,7 @@ const FAILURE_MESSAGES: Record<ImageAction, string> = {
   share: 'Couldn’t share the picture. Try again.',
 };
 
-export interface TacticImages {
+interface TacticImages {
   /** The action in progress. Both functions do nothing until it ends. */
   busyAction: ImageAction | null;
   exportToPhotos(content: TacticContent): Promise<void>;
