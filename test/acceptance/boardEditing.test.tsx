@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createBoard } from '../../src/domain/board/createBoard';
 import { createSquadFixture, createTokenFixture } from '../fixtures/records';
 import {
-  holdPosition,
+  longPressPosition,
   launchBoard,
   openBoard,
   performGesture,
@@ -91,7 +91,7 @@ describe('teams and formats', () => {
 describe('the token sheet', () => {
   beforeEach(async () => {
     await launchBoard({ squad: createSquadFixture() });
-    await holdPosition(STRIKER);
+    await longPressPosition(STRIKER);
   });
 
   it('changes the number and the team', async () => {
@@ -162,7 +162,7 @@ describe('More', () => {
   it('duplicates a cone', async () => {
     await launchBoard();
     await pressControls('More', 'Cone');
-    await holdPosition([0.5, 0.5]);
+    await longPressPosition([0.5, 0.5]);
 
     await pressControl('Duplicate');
 
@@ -175,7 +175,7 @@ describe('More', () => {
     await enterText('Text', 'Press');
     await pressControl('Add note');
 
-    await holdPosition([0.5, 0.5]);
+    await longPressPosition([0.5, 0.5]);
     await enterText('Text', ' Drop off ');
     await pressControl('Save');
 

@@ -3,7 +3,7 @@ import {
   cancelTouch,
   endTouch,
   getDrawnCentre,
-  holdPosition,
+  longPressPosition,
   launchBoard,
   layOutBoard,
   moveTouch,
@@ -102,7 +102,7 @@ describe('Move', () => {
   it('opens the token sheet after 500 ms', async () => {
     await launchBoard();
 
-    await holdPosition(STRIKER);
+    await longPressPosition(STRIKER);
 
     expect(screen.getByLabelText('Number')).toHaveDisplayValue('9');
   });

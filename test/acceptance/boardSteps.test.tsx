@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import {
-  holdPosition,
+  longPressPosition,
   launchBoard,
   performGesture,
   pressControls,
@@ -96,7 +96,7 @@ it('keeps the text of a note in the previous step when it is edited', async () =
   await enterText('Text', 'Press');
   await pressControls('Add note', 'Steps', '+ Step');
 
-  await holdPosition([0.5, 0.5]);
+  await longPressPosition([0.5, 0.5]);
   await enterText('Text', 'Drop');
   await pressControls('Save', 'Step 1');
 

@@ -5,7 +5,7 @@ import {
   dragFromPiece,
   drawCornerRoutine,
   getPitchPosition,
-  holdPiece,
+  longPressPiece,
   openBoard,
   saveBoard,
   tapControls,
@@ -187,7 +187,7 @@ it('finishes a stroke when the first of two fingers lifts', async () => {
 it('keeps the token sheet open when the finger lifts from a long press', async () => {
   const page = await openNewBoard();
 
-  await holdPiece(getByTestId(page, 'token-home-9'));
+  await longPressPiece(getByTestId(page, 'token-home-9'));
   await waitForMotion(page);
 
   expect(await getByText(page, 'Home 9').count()).toBe(1);

@@ -121,7 +121,7 @@ export async function performGesture(start: Position, ...moves: Position[]) {
   await endTouch();
 }
 
-export async function holdPosition(position: Position) {
+export async function longPressPosition(position: Position) {
   startTouch(position);
   await advanceTime(500);
   await endTouch();

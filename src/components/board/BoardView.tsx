@@ -16,7 +16,7 @@ import type { Transition } from './playback/usePlayback';
 export interface BoardViewHandle extends ActiveStrokeHandle {
   /** Shows the piece at point until its position in step changes or resetPiece is called. */
   movePiece(pieceId: string, point: PitchPoint): void;
-  /** Glides the piece back to its position in step. */
+  /** Animates the piece back to its position in step. */
   resetPiece(pieceId: string): void;
 }
 
@@ -27,7 +27,7 @@ interface BoardViewProps {
   step: Step;
   hasBuildOutLines?: boolean;
   /**
-   * True for the board that a screen is about. Its pieces glide to new positions and have test
+   * True for the board that a screen is about. Its pieces animate to new positions and have test
    * ids. Any other board is a static picture that screen readers skip.
    */
   isSubject?: boolean;
@@ -112,7 +112,7 @@ export function BoardView({
 
   return (
     <View
-      // A new projection mounts the pieces again, so that they do not glide after a rotation.
+      // A new projection mounts the pieces again, so that they do not animate after a rotation.
       key={`${orientation} ${pitchView} ${scale}`}
       aria-hidden={!isSubject}
       style={[styles.board, { width, height, borderRadius }]}

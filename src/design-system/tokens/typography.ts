@@ -8,13 +8,16 @@ export const fontFamilies = {
   bold: 'Barlow-Bold',
 } as const;
 
-const poster: TextStyle = { fontFamily: fontFamilies.condensed, textTransform: 'uppercase' };
+const uppercaseStyle: TextStyle = {
+  fontFamily: fontFamilies.condensed,
+  textTransform: 'uppercase',
+};
 
 export const typography = {
-  display: { ...poster, fontSize: 44 },
-  title: { ...poster, fontSize: 28, letterSpacing: 0.3 },
-  heading: { ...poster, fontSize: 24, letterSpacing: 0.3 },
-  button: { ...poster, fontSize: 19, letterSpacing: 0.5 },
+  display: { ...uppercaseStyle, fontSize: 44 },
+  title: { ...uppercaseStyle, fontSize: 28, letterSpacing: 0.3 },
+  heading: { ...uppercaseStyle, fontSize: 24, letterSpacing: 0.3 },
+  button: { ...uppercaseStyle, fontSize: 19, letterSpacing: 0.5 },
   /** Scores, clocks and minutes. Override fontSize for large ones. */
   number: { fontFamily: fontFamilies.condensed, fontSize: 22, fontVariant: ['tabular-nums'] },
   /** A name that the user typed, as the subject of a screen. */

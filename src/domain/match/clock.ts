@@ -32,7 +32,7 @@ export function getPeriodClock(match: Match): ClockState {
 }
 
 /** Adds the running interval to elapsedMs and the selected period. A live match stays live. */
-function foldRunningTime(match: Match, nowMs: number): Match {
+function accumulateRunningTime(match: Match, nowMs: number): Match {
   return {
     ...match,
     elapsedMs: getElapsedMs(match, nowMs),
@@ -62,7 +62,7 @@ export function pauseMatch(match: Match, nowMs: number): Match {
   if (match.status !== 'live') {
     return match;
   }
-  return { ...foldRunningTime(match, nowMs), status: 'paused', runningSince: null };
+  return { ...accumulateRunningTime(match, nowMs), status: 'paused', runningSince: null };
 }
 
 /** Changes live or paused to finished, pausing the clock first. */
@@ -127,7 +127,7 @@ export function setElapsedMs(
   period: Period = getPeriod(match),
 ): Match {
   const otherPeriods = PERIODS.filter(otherPeriod => otherPeriod !== period).reverse();
-  let correctedMatch = foldRunningTime(match, nowMs);
+  let correctedMatch = accumulateRunningTime(match, nowMs);
   for (const adjustedPeriod of [period, ...otherPeriods]) {
     const remainingMs = elapsedMs - correctedMatch.elapsedMs;
     const adjustmentMs = Math.max(remainingMs, -correctedMatch.periodElapsedMs[adjustedPeriod]);
@@ -141,7 +141,7 @@ export function selectPeriod(match: Match, period: Period, nowMs: number): Match
   if (period === getPeriod(match)) {
     return match;
   }
-  const foldedMatch = foldRunningTime(match, nowMs);
+  const foldedMatch = accumulateRunningTime(match, nowMs);
   return isExtraTimePeriod(period)
     ? { ...foldedMatch, half: 'ET', extraTimePeriod: period }
     : { ...foldedMatch, half: period };

@@ -4,7 +4,7 @@ import type { Settings } from '../../domain/settings/schema';
 import type { Squad } from '../../domain/squad/schema';
 import { listTeamNames } from '../../domain/squad/teamNames';
 import type { Draft, Tactic } from '../../domain/tactic/schema';
-import { adoptPlayerIds } from './adoptPlayerIds';
+import { remapPlayerIds } from './remapPlayerIds';
 import type { Backup } from './format';
 import { mergeSettings } from './mergeSettings';
 import { mergeSquad, type SquadMerge } from './mergeSquad';
@@ -89,7 +89,7 @@ function planSquad(
 
 /** Merges by id. The record with the later updatedAt wins, and a tie keeps the device's. */
 export function planRestore(device: DeviceRecords, fileContent: Backup): RestorePlan {
-  const backup = adoptPlayerIds(fileContent, device.squad.players);
+  const backup = remapPlayerIds(fileContent, device.squad.players);
   const matches = mergeCollection(device.matchesById, backup.matches);
   return {
     tactics: mergeCollection(device.tacticsById, backup.tactics),

@@ -17,7 +17,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   const openMatchDay = useOpenMatchDay();
   const historySummary = useHistorySummary();
 
-  const masthead = (
+  const titleBlock = (
     <View>
       <View style={styles.titleRow}>
         <Text
@@ -75,7 +75,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
     return (
       <Screen isScrollable maxWidth={sizes.wideContentWidth} contentStyle={styles.columns}>
         <View style={styles.column}>
-          {masthead}
+          {titleBlock}
           {boardCard}
         </View>
         <View style={styles.column}>
@@ -88,7 +88,7 @@ export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
   }
   return (
     <Screen isScrollable maxWidth={sizes.wideContentWidth} contentStyle={styles.portraitContent}>
-      {masthead}
+      {titleBlock}
       <StorageNotice />
       {boardCard}
       {tiles}

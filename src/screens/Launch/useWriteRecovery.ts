@@ -26,7 +26,7 @@ export function useWriteRecovery(): void {
     [writeQueue],
   );
 
-  // Android stops JavaScript timers in the background, so a debounced write would die with a kill.
+  // Android stops JavaScript timers in the background, and can then kill the process.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', writeQueue.flush);
     return () => subscription.remove();

@@ -17,7 +17,7 @@ export interface PitchPosition {
   y: number;
 }
 
-/** Longer than the glide of a token and than the entrance of a sheet. */
+/** Longer than the animation of a token and than the entrance of a sheet. */
 const ANIMATION_DELAY_MS = 400;
 const LONG_PRESS_HOLD_MS = 800;
 
@@ -65,7 +65,7 @@ export async function dragFromPiece(page: Page, testID: string, destination: Pit
   await performGesture(page, createLine(start, await convertToViewport(page, destination)));
 }
 
-export async function holdPiece(piece: Locator) {
+export async function longPressPiece(piece: Locator) {
   await performGesture(piece.page(), [await getCenter(piece)], LONG_PRESS_HOLD_MS);
 }
 

@@ -2,7 +2,7 @@ import type { Page } from 'playwright-core';
 import {
   dragFromPiece,
   drawCornerRoutine,
-  holdPiece,
+  longPressPiece,
   openBoard,
   revealLineTypes,
   saveBoard,
@@ -28,8 +28,8 @@ function createBoardScene(
   };
 }
 
-function holdStriker(page: Page) {
-  return holdPiece(getByTestId(page, 'token-home-9'));
+function longPressStriker(page: Page) {
+  return longPressPiece(getByTestId(page, 'token-home-9'));
 }
 
 /** Waits for the debounced write of the draft, relaunches at url and opens the board. */
@@ -76,14 +76,16 @@ export const scenes: Scene[] = [
   createBoardScene('note-sheet-error', ['More', 'Note'], page =>
     getControl(page, 'Text').fill('Attack the near post, then peel off to the far one'),
   ),
-  createBoardScene('item-sheet', ['More', 'Ball'], page => holdPiece(getByTestId(page, 'ball'))),
+  createBoardScene('item-sheet', ['More', 'Ball'], page =>
+    longPressPiece(getByTestId(page, 'ball')),
+  ),
   createBoardScene('token-sheet-error', [], async page => {
-    await holdStriker(page);
+    await longPressStriker(page);
     await getControl(page, 'Number').fill('100');
     await getControl(page, 'Label').fill('ST');
   }),
-  { ...createBoardScene('token-sheet-squad', [], holdStriker), query: 'sample=season' },
-  { ...createBoardScene('token-sheet-full-squad', [], holdStriker), query: 'sample=long' },
+  { ...createBoardScene('token-sheet-squad', [], longPressStriker), query: 'sample=season' },
+  { ...createBoardScene('token-sheet-full-squad', [], longPressStriker), query: 'sample=long' },
   createBoardScene('save-sheet', ['Save']),
   createBoardScene('saved-longest-name', [], page =>
     saveBoard(page, 'Wolverhampton Wanderers away, high press'),

@@ -15,7 +15,7 @@ function createPlayersScene(name: string, query: string): Scene {
   };
 }
 
-async function nameTeam(page: Page, teamName: string) {
+async function enterTeamName(page: Page, teamName: string) {
   await tapControl(page, 'Squad');
   await getControl(page, 'Team name').fill(teamName);
   await tapControl(page, 'Back');
@@ -23,7 +23,7 @@ async function nameTeam(page: Page, teamName: string) {
 
 /** From a fresh install: Lions win a match without a line-up and then become Lions U10. */
 async function openRenamedSeason(page: Page) {
-  await nameTeam(page, 'Lions');
+  await enterTeamName(page, 'Lions');
   await tapTestId(page, 'open-match-day');
   await getByTestId(page, 'home-name-input').fill('Lions');
   await tapTestId(page, 'home-score-increment');
@@ -31,7 +31,7 @@ async function openRenamedSeason(page: Page) {
   await tapTestId(page, 'dialog-confirm');
   await getByTestId(page, 'match-summary').waitFor();
   await tapControl(page, 'Back');
-  await nameTeam(page, 'Lions U10');
+  await enterTeamName(page, 'Lions U10');
   await openSeason(page);
 }
 

@@ -24,7 +24,7 @@ import { SchematicTokenShape, TokenShape } from './TokenShape';
 /** The part of a transition during which pieces wait, so that the step's arrows can be read. */
 const MOTION_START_PROGRESS = 0.15;
 /** In points. Rounding a dropped piece's position moves it by less, which needs no animation. */
-const MIN_GLIDE_DISTANCE = 0.25;
+const MIN_ANIMATION_DISTANCE = 0.25;
 
 export interface PieceHandle {
   moveTo(point: PitchPoint): void;
@@ -114,7 +114,7 @@ interface MovablePieceProps extends PieceViewProps {
   handles: Map<string, PieceHandle>;
 }
 
-/** A piece that glides when its position changes, and that its handle moves without a render. */
+/** A piece that animates when its position changes, and that its handle moves without a render. */
 export function MovablePiece({
   piece,
   projection,
@@ -127,9 +127,9 @@ export function MovablePiece({
   const targetRef = useRef({ x, y });
   const isMotionReduced = useReducedMotion();
 
-  const glideToPiece = useCallback(() => {
+  const animateToPosition = useCallback(() => {
     setIsDragged(false);
-    if (Math.hypot(targetRef.current.x - x, targetRef.current.y - y) < MIN_GLIDE_DISTANCE) {
+    if (Math.hypot(targetRef.current.x - x, targetRef.current.y - y) < MIN_ANIMATION_DISTANCE) {
       return;
     }
     targetRef.current = { x, y };
@@ -141,7 +141,7 @@ export function MovablePiece({
     }).start();
   }, [isMotionReduced, position, x, y]);
 
-  useLayoutEffect(glideToPiece, [glideToPiece]);
+  useLayoutEffect(animateToPosition, [animateToPosition]);
 
   useEffect(() => {
     handles.set(piece.id, {
@@ -152,12 +152,12 @@ export function MovablePiece({
           setIsDragged(true);
         }
       },
-      reset: glideToPiece,
+      reset: animateToPosition,
     });
     return () => {
       handles.delete(piece.id);
     };
-  }, [glideToPiece, handles, isDragged, piece.id, position, projection]);
+  }, [animateToPosition, handles, isDragged, piece.id, position, projection]);
 
   return (
     <Animated.View

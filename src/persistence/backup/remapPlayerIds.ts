@@ -47,7 +47,7 @@ function mapEvent(event: MatchEvent, mapId: IdMapper): MatchEvent {
  * A player who was entered on two devices has two ids. Returns backup with the id that such a
  * player has in devicePlayers, in its squad and in its matches.
  */
-export function adoptPlayerIds(backup: Backup, devicePlayers: Player[]): Backup {
+export function remapPlayerIds(backup: Backup, devicePlayers: Player[]): Backup {
   const { squad, matches } = backup;
   if (squad === null) {
     return backup;
