@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { Match } from '../../src/domain/match/schema';
 import { createGoalFixture } from '../fixtures/matchEvents';
 import { createMatchFixture } from '../fixtures/records';
-import { launchApp, pressControl, pressTestId } from './launchApp';
+import { advanceTime, launchApp, pressControl, pressTestId } from './launchApp';
 
 /** Returns Lions 2–1 Tigers after 92:14, with goals by Ruby 12′, Tigers 45+1′ and Ava 52′. */
 export function createFinishedMatch(overrides: Partial<Match> = {}): Match {
@@ -43,4 +43,12 @@ export async function launchMatchDetail(match: Match, ...otherMatches: Match[]) 
 /** Returns the accessible name of each row, up to its first comma. */
 export function getRowTitles(testID: 'tactic-row' | 'match-row') {
   return screen.queryAllByTestId(testID).map(row => row.props.accessibilityLabel.split(',')[0]);
+}
+
+/** The swipe gesture itself is tested in Chromium; its accessibility action has the same handler. */
+export async function requestRowDeletion(testID: string) {
+  fireEvent(screen.getAllByTestId(testID)[0], 'accessibilityAction', {
+    nativeEvent: { actionName: 'delete' },
+  });
+  await advanceTime();
 }
