@@ -16,5 +16,12 @@ it('stores 22 tokens and 30 curved strokes in under 12.8 kB', () => {
     board = addStroke(board, 0, { kind: 'free', color: '#FFD21F', width: 4, points });
   }
 
-  expect(JSON.stringify(createTacticFixture(board)).length).toBeLessThan(12_800);
+  const id = '00000000-0000-4000-8000-000000000000';
+  const tactic = createTacticFixture({
+    ...board,
+    id,
+    thumbnailUri: `thumbnail-${id}-1799630000000.png`,
+  });
+
+  expect(JSON.stringify(tactic).length).toBeLessThan(12_800);
 });
