@@ -47,6 +47,15 @@ describe('search', () => {
     expect(getRowTitles('match-row')).toEqual(['Lions 2–1 Rovers']);
   });
 
+  it('clears the query for a new tactic, so that it is listed on return', async () => {
+    await searchTactics('throw-in');
+
+    await pressControl('New tactic');
+    await pressControl('Back');
+
+    expect(getRowTitles('tactic-row')).toHaveLength(2);
+  });
+
   it('keeps the query through a rotation', async () => {
     await searchTactics('corner');
 

@@ -55,8 +55,14 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     setQuery('');
   }
 
-  function openBoard(): void {
-    navigation.navigate('Board');
+  /** Clears query first, which would otherwise hide the new record on return. */
+  function createRecord(): void {
+    clearQuery();
+    if (isTactics) {
+      navigation.navigate('Board');
+    } else {
+      openMatchDay();
+    }
   }
 
   function renderSidebarFooter(): ReactElement | null {
@@ -72,9 +78,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     }
     if (!hasRecords) {
       return isTactics ? (
-        <EmptyTactics onOpen={openBoard} />
+        <EmptyTactics onOpen={createRecord} />
       ) : (
-        <EmptyMatches onOpen={openMatchDay} />
+        <EmptyMatches onOpen={createRecord} />
       );
     }
     const List = isTactics ? TacticList : MatchList;
@@ -91,7 +97,7 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
             <IconButton
               icon="add"
               label={isTactics ? 'New tactic' : 'New match'}
-              onPress={isTactics ? openBoard : openMatchDay}
+              onPress={createRecord}
             />
           )}
         </Header>
