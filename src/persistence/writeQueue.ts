@@ -60,6 +60,8 @@ export function createWriteQueue(store: Store): WriteQueue {
   let latestFlush = Promise.resolve(true);
   let isFlushWaiting = false;
   let debouncedFlush: Promise<boolean> | null = null;
+  /** Clears the debounce timer and resolves debouncedFlush with result. */
+  let endDebounce: ((result: Promise<boolean>) => void) | null = null;
 
   function emitEvent(event: WriteEvent): void {
     listeners.forEach(listener => listener(event));
@@ -91,15 +93,19 @@ export function createWriteQueue(store: Store): WriteQueue {
       isFlushWaiting = true;
       latestFlush = latestFlush.then(storePendingWrites);
     }
+    endDebounce?.(latestFlush);
     return latestFlush;
   }
 
   function flushAfterDebounce(): Promise<boolean> {
     debouncedFlush ??= new Promise(resolve => {
-      setTimeout(() => {
+      const timeoutId = setTimeout(flush, WRITE_DEBOUNCE_MS);
+      endDebounce = result => {
+        clearTimeout(timeoutId);
         debouncedFlush = null;
-        resolve(flush());
-      }, WRITE_DEBOUNCE_MS);
+        endDebounce = null;
+        resolve(result);
+      };
     });
     return debouncedFlush;
   }

@@ -159,3 +159,23 @@ it('rejects a write to a locked key', async () => {
     batches: [],
   });
 });
+
+describe('a flush during the debounce', () => {
+  it('clears the timer', async () => {
+    const { queue } = createQueue();
+    queue.write('key', 'value', { isDebounced: true });
+
+    await queue.flush();
+
+    expect(jest.getTimerCount()).toBe(0);
+  });
+
+  it('resolves the debounced write without its delay', async () => {
+    const { queue } = createQueue();
+    const isStored = queue.write('key', 'value', { isDebounced: true });
+
+    queue.flush();
+
+    expect(await isStored).toBe(true);
+  });
+});
