@@ -122,7 +122,7 @@ function assertInvariant(checkMatches: (matches: Match[]) => void) {
 }
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: Date.UTC(2027, 0, 9), doNotFake: ['setTimeout', 'setImmediate'] });
+  jest.useFakeTimers({ now: Date.UTC(2027, 0, 9) });
 });
 
 it('keeps every match valid, with scores from 0 to 99', () =>
