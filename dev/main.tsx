@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { PhoneFrame } from './PhoneFrame';
 import { createBrowserServices } from './services/createBrowserServices';
+import { suppressClickAfterDrag } from './suppressClickAfterDrag';
 
 const DESKTOP_MEDIA_QUERY = '(min-width: 1000px) and (pointer: fine)';
 
@@ -11,6 +12,7 @@ async function startPreview(): Promise<void> {
     root.render(<PhoneFrame />);
     return;
   }
+  suppressClickAfterDrag();
   // A phone has its fonts before the first frame.
   const fontLoads = Array.from(document.fonts, font => font.load());
   const services = await createBrowserServices(new URLSearchParams(window.location.search));

@@ -98,6 +98,31 @@ describe('Save', () => {
     expect(screen.getByTestId('open-board')).toBeOnTheScreen();
   });
 
+  it('keeps the stored tactic when a failed save is discarded', async () => {
+    const { store } = await launchApp({ tactics: [CORNER] });
+    await editFirstTactic();
+    await pressControl('+ Token');
+    store.isWriteFailing = true;
+    await saveBoard();
+    store.isWriteFailing = false;
+
+    await pressControls('Back', 'Discard');
+
+    expect(store.readRecord('tactic:tactic-1').tokens).toHaveLength(1);
+  });
+
+  it('stores nothing when the failed save of a new board is discarded', async () => {
+    const { store } = await launchBoard();
+    await pressControl('+ Token');
+    store.isWriteFailing = true;
+    await saveBoard('Corner A');
+    store.isWriteFailing = false;
+
+    await pressControls('Back', 'Discard');
+
+    expect(store.readRecords('tactic:')).toEqual([]);
+  });
+
   it('creates one record when a failed save is repeated', async () => {
     const { store } = await launchBoard();
     store.isWriteFailing = true;

@@ -97,6 +97,20 @@ describe.each(ALL_DEVICES)('at $width × $height', device => {
     expect(await measureHorizontalOverflow(label, input)).toBe(0);
   });
 
+  it.each([
+    ['the Resume card', [], 'resume-card'],
+    ['a History row', ['open-history', 'history-matches'], 'match-row'],
+    ['Match Detail', ['open-history', 'history-matches', 'match-row'], 'match-summary'],
+  ])('keeps a 30-character name inside %s', async (_description, pathTestIds, boxTestId) => {
+    const page = await openApp({ device, query: 'sample=long' });
+    for (const testID of pathTestIds) {
+      await tapTestId(page, testID);
+    }
+    const box = getByTestId(page, boxTestId).first();
+
+    expect(await measureHorizontalOverflow(box.getByText(/Wolverhampton/).first(), box)).toBe(0);
+  });
+
   it('keeps a two-digit score inside its column', async () => {
     const page = await openLongestMatch();
     const score = getByTestId(page, 'away-score');

@@ -35,7 +35,7 @@ export function BoardEditor({
   onBack,
 }: BoardEditorProps): ReactElement {
   const { isLandscape, isNarrow, isTablet } = useWindowLayout();
-  const { tactic, savedBoard, saveTactic } = useSavedTactic(tacticId, newBoard);
+  const { tactic, savedBoard, saveTactic, revertFailedSave } = useSavedTactic(tacticId, newBoard);
   const editor = useBoardEditor(savedBoard, draftBoard);
   const { board } = editor;
   const playback = usePlayback(board, editor.stepIndex, editor.selectStep);
@@ -43,7 +43,12 @@ export function BoardEditor({
   const [pen, setPen] = useState(DEFAULT_PEN);
   const [isStepsRowOpen, setIsStepsRowOpen] = useState(playback.stepCount > 1);
   const [sheet, setSheet] = useState<SheetRequest | null>(null);
-  useUnsavedChanges({ tacticId: tactic?.id ?? null, board }, savedBoard, !isPreview);
+  useUnsavedChanges(
+    { tacticId: tactic?.id ?? null, board },
+    savedBoard,
+    !isPreview,
+    revertFailedSave,
+  );
 
   function openSheet(request: SheetRequest): void {
     playback.stop();

@@ -24,8 +24,8 @@ import { SIDEBAR_WIDTH, useHistoryLayout } from './useHistoryLayout';
 type SegmentName = 'tactics' | 'matches';
 
 const SEGMENTS: Segment<SegmentName>[] = [
-  { value: 'tactics', label: 'Tactics' },
-  { value: 'matches', label: 'Matches' },
+  { value: 'tactics', label: 'Tactics', testID: 'history-tactics' },
+  { value: 'matches', label: 'Matches', testID: 'history-matches' },
 ];
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { formatSubstitutionNotice } from '../../domain/lineup/substitutionNotice';
 import type { Match } from '../../domain/match/schema';
 import {
   applyEdits,
@@ -27,6 +28,8 @@ export interface MatchForm {
   hasChanges: boolean;
   /** Names the goals that saving removes, or is null if there are none. */
   removalNotice: string | null;
+  /** Counts the substitutions that the edited time moves, or is null if there are none. */
+  substitutionNotice: string | null;
   setInput(name: FieldName, input: string): void;
   updateTimeline(update: (match: Match) => Match): void;
   discardEdits(): void;
@@ -52,6 +55,7 @@ export function useMatchForm(storedMatch: Match): MatchForm {
     isValid,
     hasChanges: !isValid || hasMatchChanged(storedMatch, editedMatch),
     removalNotice: formatRemovalNotice(getRemovedGoals(storedMatch, editedMatch), editedMatch),
+    substitutionNotice: formatSubstitutionNotice(storedMatch.lineup, editedMatch.lineup),
     setInput(name, input) {
       const nowMs = clock.getNowMs();
       setEdits(currentEdits => editField(currentEdits, name, input, nowMs));

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { showToast } from '../../../design-system';
 import { extractBoard } from '../../../domain/board/extractBoard';
 import type { Board } from '../../../domain/board/schema';
@@ -13,6 +13,8 @@ interface SavedTactic {
   /** The board that was last stored, or newBoard if none was. */
   savedBoard: Board;
   saveTactic(name: string, board: Board, orientation: Orientation): Promise<void>;
+  /** Replaces the queued write of a failed save with the stored state, if there is such a write. */
+  revertFailedSave(): void;
 }
 
 export function useSavedTactic(initialTacticId: string | null, newBoard: Board): SavedTactic {
@@ -22,18 +24,23 @@ export function useSavedTactic(initialTacticId: string | null, newBoard: Board):
   const tactic = useTacticStore(({ tacticsById }) =>
     tacticId === null ? undefined : tacticsById.get(tacticId),
   );
-  const [savedBoard, setSavedBoard] = useState(() => extractBoard(tactic ?? newBoard));
-  // The board of a failed save. Its write stays queued, so a later retry can still store it.
-  const [queuedBoard, setQueuedBoard] = useState<Board | null>(null);
+  const [storedTactic, setStoredTactic] = useState(tactic);
+  // The tactic of a failed save. Its write stays queued, so a later retry can still store it.
+  const [queuedTactic, setQueuedTactic] = useState<Tactic | null>(null);
+  const savedBoard = useMemo(
+    () => extractBoard(storedTactic ?? newBoard),
+    [storedTactic, newBoard],
+  );
 
   useEffect(
     () =>
       writeQueue.subscribe(event => {
-        if (event === 'recovered' && queuedBoard) {
-          setSavedBoard(queuedBoard);
+        if (event === 'recovered' && queuedTactic) {
+          setStoredTactic(queuedTactic);
+          setQueuedTactic(null);
         }
       }),
-    [writeQueue, queuedBoard],
+    [writeQueue, queuedTactic],
   );
 
   async function saveTactic(name: string, board: Board, orientation: Orientation): Promise<void> {
@@ -44,12 +51,24 @@ export function useSavedTactic(initialTacticId: string | null, newBoard: Board):
     // The id is kept even if the write fails, so that saving again creates no second record.
     setTacticId(nextTactic.id);
     const isStored = await tacticStore.getState().saveTactics([nextTactic]);
-    setQueuedBoard(isStored ? null : board);
+    setQueuedTactic(isStored ? null : nextTactic);
     if (isStored) {
-      setSavedBoard(board);
+      setStoredTactic(nextTactic);
       showToast({ message: 'Saved', tone: 'success' });
     }
   }
 
-  return { tactic, savedBoard, saveTactic };
+  function revertFailedSave(): void {
+    if (!queuedTactic) {
+      return;
+    }
+    const { saveTactics, deleteTactic } = tacticStore.getState();
+    if (storedTactic) {
+      saveTactics([storedTactic]);
+    } else {
+      deleteTactic(queuedTactic.id);
+    }
+  }
+
+  return { tactic, savedBoard, saveTactic, revertFailedSave };
 }

@@ -13,6 +13,7 @@ export function useUnsavedChanges(
   { tacticId, board }: Draft,
   savedBoard: Board,
   isEnabled: boolean,
+  onDiscard: () => void,
 ): void {
   const { saveDraft, clearDraft } = useAppStores().draftStore.getState();
   const hasChanges = useMemo(() => !isSameBoard(board, savedBoard), [board, savedBoard]);
@@ -28,5 +29,8 @@ export function useUnsavedChanges(
     }
   }, [board, clearDraft, hasChanges, isEnabled, saveDraft, tacticId]);
 
-  useDiscardConfirmation(isEnabled && hasChanges, clearDraft);
+  useDiscardConfirmation(isEnabled && hasChanges, () => {
+    clearDraft();
+    onDiscard();
+  });
 }
