@@ -1,12 +1,11 @@
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
 import { openApp } from './helpers/openApp';
-import { loadScenes, showScene } from './helpers/scenes';
+import { loadScenes, setColorScheme, showScene } from './helpers/scenes';
 
 /** Returns a line for each element with a serious or critical finding. */
 async function findSeriousViolations(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  await page.waitForTimeout(100);
+  await setColorScheme(page, colorScheme);
   const { violations } = await page.evaluate(() => window.axe.run({ resultTypes: ['violations'] }));
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

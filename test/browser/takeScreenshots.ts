@@ -4,7 +4,7 @@ import { parseArgs } from 'node:util';
 import type { Browser } from 'playwright-core';
 import { createTouchPage, DEVICES, launchBrowser, loadApp } from './helpers/browser';
 import { startPreviewServer } from './helpers/previewServer';
-import { loadScenes, showScene, type Scene } from './helpers/scenes';
+import { loadScenes, setColorScheme, showScene, type Scene } from './helpers/scenes';
 
 const OUTPUT_DIRECTORY = 'screenshots';
 const WORKER_COUNT = 3;
@@ -29,8 +29,7 @@ async function captureScene(browser: Browser, origin: string, scene: Scene, size
     await showScene(page, scene);
     await mkdir(`${OUTPUT_DIRECTORY}/${size}`, { recursive: true });
     for (const theme of options.theme) {
-      await page.emulateMedia({ colorScheme: theme });
-      await page.waitForTimeout(100);
+      await setColorScheme(page, theme);
       await page.screenshot({ path: `${OUTPUT_DIRECTORY}/${size}/${scene.name}-${theme}.png` });
     }
   } catch (error) {

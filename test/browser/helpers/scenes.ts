@@ -27,3 +27,13 @@ export async function showScene(page: Page, scene: Scene) {
   // Lets entrance animations and deferred loading finish.
   await page.waitForTimeout(500);
 }
+
+/** Changes the system theme and waits until the app has rendered it. */
+export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
+  await page.emulateMedia({ colorScheme });
+  // The media query's change event precedes the next frame, and React renders before the page idles.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
+  await page.evaluate(
+    () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 })),
+  );
+}

@@ -44,6 +44,7 @@ export const scenes: Scene[] = [
     await getControl(page, 'Seconds').fill('75');
   }),
   createScene('dropped-goal', 'season', 1, lowerScore),
+  createScene('moved-substitutions', 'season', 1, page => getControl(page, 'Minutes').fill('5')),
   createScene('date-picker', 'season', 1, page => tapTestId(page, 'match-date')),
   createScene('discard', 'season', 1, async page => {
     await lowerScore(page);
