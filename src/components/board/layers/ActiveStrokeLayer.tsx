@@ -1,4 +1,6 @@
 import { memo, useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
+import { createStore, useStore, type StoreApi } from 'zustand';
+import { useShallow } from 'zustand/shallow';
 import type { PitchPoint } from '../../../domain/board/schema';
 import {
   createActiveHeadPath,
@@ -24,42 +26,73 @@ export interface ActiveStrokeHandle {
   endStroke(): void;
 }
 
-interface ChunkCanvasProps {
-  projection: Projection;
+interface StrokeState {
+  stroke: ActiveStroke | null;
+}
+
+/** Each part of the stroke subscribes to it separately, so most points render one path alone. */
+type StrokeStore = StoreApi<StrokeState>;
+
+interface ChunkPathsProps {
   chunk: StrokeChunk;
   style: StrokeStyle;
   headPath?: string;
 }
 
-/** Android redraws a whole Svg on any change, so each chunk has a small one of its own. */
-function ChunkCanvas({ projection, chunk, style, headPath }: ChunkCanvasProps): ReactElement {
+function ChunkPaths({ chunk, style, headPath }: ChunkPathsProps): ReactElement {
   return (
-    <PitchCanvas projection={projection} bounds={getChunkBounds(chunk, projection.pitchView)}>
-      <StrokePaths
-        shape={{ ...createChunkShape(chunk, style), headPath }}
-        color={style.color}
-        dashOffset={chunk.startLengthMetres}
-      />
-    </PitchCanvas>
+    <StrokePaths
+      shape={{ ...createChunkShape(chunk, style), headPath }}
+      color={style.color}
+      dashOffset={chunk.startLengthMetres}
+    />
   );
 }
 
-const ClosedChunkCanvas = memo(ChunkCanvas);
+/** Android redraws a whole Svg on any change, so each chunk has a small one of its own. */
+const ClosedChunk = memo(function ClosedChunkContent({
+  projection,
+  chunk,
+  style,
+}: ChunkPathsProps & { projection: Projection }): ReactElement {
+  return (
+    <PitchCanvas projection={projection} bounds={getChunkBounds(chunk, projection.pitchView)}>
+      <ChunkPaths chunk={chunk} style={style} />
+    </PitchCanvas>
+  );
+});
 
-interface ClosedChunksProps {
-  projection: Projection;
-  chunks: StrokeChunk[];
-  style: StrokeStyle;
+function OpenChunkPaths({ strokeStore }: { strokeStore: StrokeStore }): ReactElement | null {
+  const stroke = useStore(strokeStore, state => state.stroke);
+  return (
+    stroke && (
+      <ChunkPaths
+        chunk={stroke.openChunk}
+        style={stroke.style}
+        headPath={createActiveHeadPath(stroke)}
+      />
+    )
+  );
 }
 
-const ClosedChunks = memo(function ClosedChunksContent({
-  chunks,
-  ...canvasProps
-}: ClosedChunksProps): ReactElement[] {
-  return chunks.map((chunk, index) => (
-    <ClosedChunkCanvas key={index} chunk={chunk} {...canvasProps} />
-  ));
-});
+interface OpenChunkProps {
+  projection: Projection;
+  strokeStore: StrokeStore;
+}
+
+function OpenChunk({ projection, strokeStore }: OpenChunkProps): ReactElement | null {
+  const bounds = useStore(
+    strokeStore,
+    useShallow(({ stroke }) => stroke && getChunkBounds(stroke.openChunk, projection.pitchView)),
+  );
+  return (
+    bounds && (
+      <PitchCanvas projection={projection} bounds={bounds}>
+        <OpenChunkPaths strokeStore={strokeStore} />
+      </PitchCanvas>
+    )
+  );
+}
 
 interface ActiveStrokeLayerProps {
   projection: Projection;
@@ -71,35 +104,36 @@ export function ActiveStrokeLayer({
   projection,
   ref,
 }: ActiveStrokeLayerProps): ReactElement | null {
-  const [stroke, setStroke] = useState<ActiveStroke | null>(null);
+  const [strokeStore] = useState(() => createStore<StrokeState>(() => ({ stroke: null })));
+  const style = useStore(strokeStore, ({ stroke }) => stroke?.style);
+  const closedChunks = useStore(strokeStore, ({ stroke }) => stroke?.closedChunks);
   const { pitchView } = projection;
 
   useImperativeHandle(
     ref,
     () => ({
-      startStroke: (style, point) =>
-        setStroke(createActiveStroke(style, clampStrokePoint(point, pitchView))),
+      startStroke: (strokeStyle, point) =>
+        strokeStore.setState({
+          stroke: createActiveStroke(strokeStyle, clampStrokePoint(point, pitchView)),
+        }),
       extendStroke: point =>
-        setStroke(
-          current => current && extendActiveStroke(current, clampStrokePoint(point, pitchView)),
-        ),
-      endStroke: () => setStroke(null),
+        strokeStore.setState(({ stroke }) => ({
+          stroke: stroke && extendActiveStroke(stroke, clampStrokePoint(point, pitchView)),
+        })),
+      endStroke: () => strokeStore.setState({ stroke: null }),
     }),
-    [pitchView],
+    [pitchView, strokeStore],
   );
 
-  if (!stroke) {
+  if (!style || !closedChunks) {
     return null;
   }
   return (
     <>
-      <ClosedChunks projection={projection} chunks={stroke.closedChunks} style={stroke.style} />
-      <ChunkCanvas
-        projection={projection}
-        chunk={stroke.openChunk}
-        style={stroke.style}
-        headPath={createActiveHeadPath(stroke)}
-      />
+      {closedChunks.map((chunk, index) => (
+        <ClosedChunk key={index} projection={projection} chunk={chunk} style={style} />
+      ))}
+      <OpenChunk projection={projection} strokeStore={strokeStore} />
     </>
   );
 }
