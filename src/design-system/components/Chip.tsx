@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSelectionStyle } from '../hooks/useSelectionStyle';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/icons';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { createThemedStyles } from '../themes/createThemedStyles';
-import { radii, sizes, spacing } from '../tokens/metrics';
+import { radii, spacing } from '../tokens/metrics';
 
 interface ChipProps {
   label: string;
@@ -33,8 +33,7 @@ export function Chip({
   style,
   ...touchableProps
 }: ChipProps): ReactElement {
-  const styles = useStyles();
-  const foreground = isSelected ? 'background' : 'text';
+  const { surfaceStyle, foreground } = useSelectionStyle(isSelected);
   return (
     <Touchable
       role={role}
@@ -43,7 +42,7 @@ export function Chip({
       style={[styles.target, style]}
       {...touchableProps}
     >
-      <View style={[styles.pill, isSelected && styles.selectedPill]}>
+      <View style={[styles.pill, surfaceStyle]}>
         {leading}
         {icon && <Icon name={icon} size={16} color={foreground} />}
         <Text variant="control" color={foreground} numberOfLines={1} style={styles.label}>
@@ -54,7 +53,7 @@ export function Chip({
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   target: { justifyContent: 'center', maxWidth: '100%' },
   pill: {
     minHeight: 40,
@@ -63,11 +62,7 @@ const useStyles = createThemedStyles(colors => ({
     justifyContent: 'center',
     gap: 6,
     paddingHorizontal: spacing.md,
-    borderWidth: sizes.border,
-    borderColor: colors.divider,
     borderRadius: radii.pill,
-    backgroundColor: colors.surface,
   },
-  selectedPill: { borderColor: colors.text, backgroundColor: colors.text },
   label: { flexShrink: 1 },
-}));
+});

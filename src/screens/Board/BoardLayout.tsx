@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
-  Button,
   Header,
   IconButton,
+  SaveButton,
   Screen,
   sizes,
   spacing,
@@ -46,7 +46,7 @@ export function StackedLayout(props: BoardLayoutProps): ReactElement {
       header={
         <Header title={props.title} onBack={props.onBack}>
           <UndoRedoButtons editor={props.editor} />
-          <Button label="Save" size="small" onPress={props.onSave} />
+          <SaveButton size="small" onPress={props.onSave} />
         </Header>
       }
     >
@@ -75,7 +75,7 @@ export function SideLayout(props: BoardLayoutProps): ReactElement {
           <UndoRedoButtons editor={props.editor} />
         </View>
         {props.options}
-        <Button label="Save" size="small" onPress={props.onSave} />
+        <SaveButton size="small" onPress={props.onSave} />
       </View>
     </Screen>
   );

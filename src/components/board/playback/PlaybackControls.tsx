@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
   useReducedMotion,
+  useSelectionStyle,
 } from '../../../design-system';
 import { clampNumber } from '../../../domain/shared/clampNumber';
 import type { Playback } from './usePlayback';
@@ -32,6 +33,30 @@ function PlayButton({ playback }: PlaybackProps): ReactElement {
       onPress={playback.togglePlaying}
     >
       <Icon name={playback.isPlaying ? 'pause' : 'play'} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+interface StepButtonProps {
+  stepNumber: number;
+  isSelected: boolean;
+  onPress(): void;
+}
+
+function StepButton({ stepNumber, isSelected, onPress }: StepButtonProps): ReactElement {
+  const styles = useStyles();
+  const { surfaceStyle, foreground } = useSelectionStyle(isSelected);
+  return (
+    <Touchable
+      role="radio"
+      aria-label={`Step ${stepNumber}`}
+      aria-checked={isSelected}
+      style={[styles.button, surfaceStyle]}
+      onPress={onPress}
+    >
+      <Text variant="control" color={foreground}>
+        {stepNumber}
+      </Text>
     </Touchable>
   );
 }
@@ -74,18 +99,12 @@ function StepSelector({ playback }: PlaybackProps): ReactElement {
       >
         <View role="radiogroup" aria-label="Steps" style={styles.row}>
           {Array.from({ length: stepCount }, (_, index) => (
-            <Touchable
+            <StepButton
               key={index}
-              role="radio"
-              aria-label={`Step ${index + 1}`}
-              aria-checked={index === stepIndex}
-              style={[styles.button, index === stepIndex && styles.selectedButton]}
+              stepNumber={index + 1}
+              isSelected={index === stepIndex}
               onPress={() => selectStep(index)}
-            >
-              <Text variant="control" color={index === stepIndex ? 'background' : 'text'}>
-                {index + 1}
-              </Text>
-            </Touchable>
+            />
           ))}
         </View>
       </ScrollView>
@@ -97,11 +116,13 @@ function StepSelector({ playback }: PlaybackProps): ReactElement {
 function PlaybackOptions({ playback }: PlaybackProps): ReactElement {
   const styles = useStyles();
   const { speed, isLooping } = playback;
+  const speedStyle = useSelectionStyle(false);
+  const loopStyle = useSelectionStyle(isLooping);
   return (
     <View style={styles.row}>
       <Touchable
         aria-label={`Speed ${speed}×`}
-        style={[styles.button, styles.optionButton]}
+        style={[styles.button, styles.optionButton, speedStyle.surfaceStyle]}
         onPress={playback.selectNextSpeed}
       >
         <Text variant="control">{speed}×</Text>
@@ -110,10 +131,10 @@ function PlaybackOptions({ playback }: PlaybackProps): ReactElement {
         role="switch"
         aria-label="Loop"
         aria-checked={isLooping}
-        style={[styles.button, styles.optionButton, isLooping && styles.selectedButton]}
+        style={[styles.button, styles.optionButton, loopStyle.surfaceStyle]}
         onPress={playback.toggleLooping}
       >
-        <Icon name="loop" size={20} color={isLooping ? 'background' : 'text'} />
+        <Icon name="loop" size={20} color={loopStyle.foreground} />
       </Touchable>
     </View>
   );
@@ -153,15 +174,11 @@ const useStyles = createThemedStyles(colors => ({
   stepArea: { flexShrink: 1 },
   hint: { flexShrink: 1, paddingHorizontal: spacing.xs },
   trailingOptions: { flexGrow: 1, alignItems: 'flex-end' },
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: sizes.border,
-    borderColor: colors.divider,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surface,
-  },
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
   optionButton: { borderRadius: radii.pill },
-  playButton: { borderColor: colors.outline, backgroundColor: colors.primary },
-  selectedButton: { borderColor: colors.text, backgroundColor: colors.text },
+  playButton: {
+    borderWidth: sizes.border,
+    borderColor: colors.outline,
+    backgroundColor: colors.primary,
+  },
 }));

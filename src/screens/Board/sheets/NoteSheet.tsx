@@ -37,7 +37,7 @@ export function NoteSheet({
       onClose={onClose}
       footer={
         <SheetButtons
-          submitLabel={isNew ? 'Add note' : 'Save'}
+          submitLabel={isNew ? 'Add note' : undefined}
           canSubmit={value !== null}
           onSubmit={submitNote}
           onDelete={onDelete}

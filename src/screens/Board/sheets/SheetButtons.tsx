@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../design-system';
+import { Button, SaveButton } from '../../../design-system';
 
 interface SheetButtonsProps {
-  submitLabel: string;
-  canSubmit?: boolean;
+  /** Defaults to "Save". */
+  submitLabel?: string;
+  canSubmit: boolean;
   onSubmit(): void;
   /** Without it there is no Delete button. */
   onDelete?(): void;
@@ -13,7 +14,7 @@ interface SheetButtonsProps {
 /** The footer of a sheet that edits a piece. Delete needs no confirmation, because it undoes. */
 export function SheetButtons({
   submitLabel,
-  canSubmit = true,
+  canSubmit,
   onSubmit,
   onDelete,
 }: SheetButtonsProps): ReactElement {
@@ -22,7 +23,7 @@ export function SheetButtons({
       {onDelete && (
         <Button label="Delete" icon="delete" variant="secondaryDestructive" onPress={onDelete} />
       )}
-      <Button
+      <SaveButton
         label={submitLabel}
         isDisabled={!canSubmit}
         style={styles.submit}

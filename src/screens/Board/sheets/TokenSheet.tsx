@@ -79,7 +79,6 @@ export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactEl
       onClose={onClose}
       footer={
         <SheetButtons
-          submitLabel="Save"
           canSubmit={value !== null}
           onSubmit={submitToken}
           onDelete={() => onEdit(board => removeToken(board, token.id))}

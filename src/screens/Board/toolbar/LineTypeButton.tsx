@@ -1,14 +1,7 @@
 import type { ReactElement } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { LINE_TYPE_LABELS, LineSample } from '../../../components/board';
-import {
-  createThemedStyles,
-  radii,
-  sizes,
-  Text,
-  Touchable,
-  useTheme,
-} from '../../../design-system';
+import { radii, Text, Touchable, useSelectionStyle, useTheme } from '../../../design-system';
 import type { LineType } from '../../../domain/board/schema';
 
 interface LineTypeButtonProps {
@@ -25,36 +18,27 @@ export function LineTypeButton({
   style,
   onPress,
 }: LineTypeButtonProps): ReactElement {
-  const styles = useStyles();
   const { colors } = useTheme();
   const label = LINE_TYPE_LABELS[lineType];
   const isChoice = isSelected !== undefined;
-  const color = isSelected ? 'background' : 'text';
+  const { surfaceStyle, foreground } = useSelectionStyle(isSelected === true);
   return (
     <Touchable
       role={isChoice ? 'radio' : 'button'}
       aria-label={isChoice ? label : `Line type: ${label}`}
       aria-checked={isSelected}
-      style={[styles.button, isSelected && styles.selectedButton, style]}
+      style={[styles.button, surfaceStyle, style]}
       onPress={onPress}
     >
-      <LineSample lineType={lineType} color={colors[color]} width={isChoice ? 48 : 36} />
-      <Text variant="control" color={color} maxFontSizeMultiplier={1} style={styles.label}>
+      <LineSample lineType={lineType} color={colors[foreground]} width={isChoice ? 48 : 36} />
+      <Text variant="control" color={foreground} maxFontSizeMultiplier={1} style={styles.label}>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  button: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: sizes.border,
-    borderColor: colors.divider,
-    borderRadius: radii.sm,
-    backgroundColor: colors.surface,
-  },
-  selectedButton: { borderColor: colors.text, backgroundColor: colors.text },
+const styles = StyleSheet.create({
+  button: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.sm },
   label: { fontSize: 11 },
-}));
+});

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Sheet, TextField } from '../../../design-system';
+import { SaveButton, Sheet, TextField } from '../../../design-system';
 import { TACTIC_NAME_MAX_LENGTH } from '../../../domain/tactic/schema';
 import { parseName } from '../../../domain/text/fields';
 import { countCharacters } from '../../../domain/text/text';
@@ -45,8 +45,7 @@ export function TacticNameSheet({
       hasUnsavedInput={input.trim() !== '' && input.trim() !== initialName}
       onClose={onClose}
       footer={
-        <Button
-          label="Save"
+        <SaveButton
           testID="dialog-confirm"
           isDisabled={name.value === null}
           isBusy={isSubmitting}
