@@ -1,9 +1,10 @@
 import { clearMinutes } from '../lineup/minutes';
 import { formatTimestamp } from '../shared/timestamp';
 import type { IntegerRange } from '../text/fields';
+import { lowerClock, raiseClock } from './clockCorrection';
 import { hasKickedOff } from './match';
 import { getPeriod, getPeriodLengthMinutes, isExtraTimePeriod } from './periods';
-import { PERIODS, type Match, type Period } from './schema';
+import type { Match, Period } from './schema';
 
 export const SECOND_MS = 1_000;
 export const MINUTE_MS = 60_000;
@@ -86,54 +87,22 @@ export function resetClock(match: Match): Match {
     elapsedMs: 0,
     runningSince: null,
     periodElapsedMs: { 1: 0, 2: 0, ET1: 0, ET2: 0 },
+    clockReductions: undefined,
     lineup: match.lineup && clearMinutes(match.lineup),
   };
 }
 
-/**
- * Adds adjustmentMs at the end of period. Substitutions from that end on move by adjustmentMs, and
- * those in a removed interval move to its start, so minutes played in other periods do not change.
- */
-function adjustPeriod(match: Match, period: Period, adjustmentMs: number): Match {
-  const { elapsedMs, periodElapsedMs, lineup } = match;
-  const periodEndMs = PERIODS.slice(0, PERIODS.indexOf(period) + 1).reduce(
-    (totalMs, includedPeriod) => totalMs + periodElapsedMs[includedPeriod],
-    0,
-  );
-  const adjustTime = (timeMs: number): number =>
-    timeMs >= periodEndMs ? timeMs + adjustmentMs : Math.min(timeMs, periodEndMs + adjustmentMs);
-  return {
-    ...match,
-    elapsedMs: elapsedMs + adjustmentMs,
-    periodElapsedMs: { ...periodElapsedMs, [period]: periodElapsedMs[period] + adjustmentMs },
-    lineup: lineup && {
-      ...lineup,
-      substitutions: lineup.substitutions.map(substitution => ({
-        ...substitution,
-        elapsedMs: adjustTime(substitution.elapsedMs),
-      })),
-    },
-  };
-}
-
-/**
- * Corrects the clock to read elapsedMs at nowMs; a live match keeps running. The difference is
- * applied to period. A reduction that exceeds its time continues in the other periods, last first.
- */
+/** Corrects the clock to read elapsedMs at nowMs. A live match keeps running. */
 export function setElapsedMs(
   match: Match,
   elapsedMs: number,
   nowMs: number,
-  period: Period = getPeriod(match),
+  mistimedPeriod: Period = getPeriod(match),
 ): Match {
-  const otherPeriods = PERIODS.filter(otherPeriod => otherPeriod !== period).reverse();
-  let correctedMatch = accumulateRunningTime(match, nowMs);
-  for (const adjustedPeriod of [period, ...otherPeriods]) {
-    const remainingMs = elapsedMs - correctedMatch.elapsedMs;
-    const adjustmentMs = Math.max(remainingMs, -correctedMatch.periodElapsedMs[adjustedPeriod]);
-    correctedMatch = adjustPeriod(correctedMatch, adjustedPeriod, adjustmentMs);
-  }
-  return { ...correctedMatch, elapsedMs };
+  const foldedMatch = accumulateRunningTime(match, nowMs);
+  return elapsedMs < foldedMatch.elapsedMs
+    ? lowerClock(foldedMatch, elapsedMs, mistimedPeriod)
+    : raiseClock(foldedMatch, elapsedMs, mistimedPeriod);
 }
 
 /** Selects the period to which time accrues from nowMs. The elapsed time does not change. */

@@ -53,6 +53,16 @@ const matchEventSchema = v.variant('type', [
   v.object({ ...eventEntries, type: v.picklist(CARD_TYPES) }),
 ]);
 
+/** Time that a clock correction removed from the end of period. */
+const clockReductionSchema = v.object({
+  /** The period that was corrected. It differs from period if it had too little time. */
+  mistimedPeriod: v.picklist(PERIODS),
+  period: v.picklist(PERIODS),
+  durationMs: durationMsSchema,
+  /** How much earlier each element of lineup.substitutions became. */
+  substitutionShiftsMs: v.array(durationMsSchema),
+});
+
 export const matchSchema = v.object({
   id: idSchema,
   homeName: teamNameSchema,
@@ -78,6 +88,8 @@ export const matchSchema = v.object({
     ET1: durationMsSchema,
     ET2: durationMsSchema,
   }),
+  /** Latest first. Raising the clock reverts them. */
+  clockReductions: v.optional(v.array(clockReductionSchema)),
   events: v.array(matchEventSchema),
   /** Shoot-out kicks in the order taken. They never change homeScore or awayScore. */
   shootOutKicks: v.array(v.object({ team: teamSchema, isScored: v.boolean() })),
@@ -85,6 +97,7 @@ export const matchSchema = v.object({
 });
 
 export type Match = v.InferOutput<typeof matchSchema>;
+export type ClockReduction = v.InferOutput<typeof clockReductionSchema>;
 export type MatchEvent = v.InferOutput<typeof matchEventSchema>;
 export type MatchTime = v.InferOutput<typeof matchTimeSchema>;
 export type Participant = v.InferOutput<typeof participantSchema>;

@@ -1,16 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import {
-  Button,
-  Chip,
-  Field,
-  Notice,
-  NumberField,
-  Sheet,
-  spacing,
-  Text,
-} from '../../design-system';
-import { formatSubstitutionNotice } from '../../domain/lineup/substitutionNotice';
+import { Chip, Field, NumberField, SaveButton, Sheet, spacing, Text } from '../../design-system';
 import {
   CLOCK_MINUTES_RANGE,
   CLOCK_SECONDS_RANGE,
@@ -20,7 +10,7 @@ import {
   splitDuration,
 } from '../../domain/match/clock';
 import { getPeriod, PERIOD_NAMES } from '../../domain/match/periods';
-import { PERIODS, type Match } from '../../domain/match/schema';
+import { PERIODS } from '../../domain/match/schema';
 import { parseInteger } from '../../domain/text/fields';
 import { useServices } from '../../services/ServicesContext';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
@@ -41,23 +31,11 @@ export function ClockSheet({ onClose }: { onClose(): void }): ReactElement {
     period => period === getPeriod(match) || match.periodElapsedMs[period] > 0,
   );
 
-  // Saving the unedited time would discard the seconds that ran while the sheet was open.
-  const correctedMs = isValid && isEdited ? joinDuration(minutes.value, seconds.value) : null;
-
-  function correctClock(current: Match, nowMs: number): Match {
-    return correctedMs === null
-      ? current
-      : setElapsedMs(current, correctedMs, nowMs, correctedPeriod);
-  }
-
-  const notice = formatSubstitutionNotice(
-    match.lineup,
-    correctClock(match, clock.getNowMs()).lineup,
-  );
-
   function saveTime(): void {
-    if (correctedMs !== null) {
-      editMatch(correctClock);
+    // Saving the unedited time would discard the seconds that ran while the sheet was open.
+    if (isValid && isEdited) {
+      const elapsedMs = joinDuration(minutes.value, seconds.value);
+      editMatch((current, nowMs) => setElapsedMs(current, elapsedMs, nowMs, correctedPeriod));
     }
     onClose();
   }
@@ -68,9 +46,7 @@ export function ClockSheet({ onClose }: { onClose(): void }): ReactElement {
       hasUnsavedInput={isEdited}
       onClose={onClose}
       footer={
-        <Button
-          label="Save"
-          icon="confirm"
+        <SaveButton
           isDisabled={!isValid}
           style={styles.fill}
           testID="clock-save"
@@ -96,7 +72,6 @@ export function ClockSheet({ onClose }: { onClose(): void }): ReactElement {
           onChangeText={setSecondsInput}
         />
       </View>
-      {notice && <Notice message={notice} />}
       {playedPeriods.length > 1 && (
         <Field label="Which half was mistimed?">
           <View role="radiogroup" aria-label="Mistimed half" style={styles.periods}>

@@ -7,6 +7,7 @@ import {
   IconButton,
   ListGroup,
   ListRow,
+  SaveButton,
   Screen,
   sizes,
   spacing,
@@ -33,7 +34,7 @@ export function MatchEditor({ match }: { match: Match }): ReactElement {
   const { isSaving, saveAndClose, continueMatch } = useMatchActions(form);
   const deleteMatch = useDeleteMatch();
   const [isShareSheetOpen, setIsShareSheetOpen] = useState(false);
-  useDiscardConfirmation(form.hasChanges);
+  useDiscardConfirmation(form.hasChanges, form.discardEdits);
 
   const hasTwoColumns = width >= MIN_TWO_COLUMN_WIDTH;
   const columnStyle = [styles.column, hasTwoColumns && styles.halfColumn];
@@ -41,9 +42,7 @@ export function MatchEditor({ match }: { match: Match }): ReactElement {
   const isLandscapePhone = isLandscape && isShort;
 
   const saveButton = (
-    <Button
-      label="Save"
-      icon="confirm"
+    <SaveButton
       size={isLandscapePhone ? 'small' : 'medium'}
       isDisabled={!form.isValid}
       isBusy={isSaving}

@@ -28,7 +28,6 @@ export function MatchFields({ form }: { form: MatchForm }): ReactElement {
         <ClockField name="seconds" form={form} style={clockStyle} />
         <DateField form={form} style={dateStyle} />
       </View>
-      {form.substitutionNotice && <Notice message={form.substitutionNotice} />}
       <TextField
         label="Notes"
         detail={`${countCharacters(notes)} / ${NOTES_MAX_LENGTH}`}

@@ -37,12 +37,12 @@ export function useMatchActions(form: MatchForm): MatchActions {
     }
   }
 
-  /** Offers to save valid edits before leaving. Resolves with false if the user keeps editing. */
-  async function confirmLeaving(): Promise<boolean> {
+  /** Resolves with null if the user keeps editing. Invalid edits can only be discarded. */
+  async function requestSaveChoice(): Promise<'save' | 'discard' | null> {
     if (!form.isValid) {
-      return requestConfirmation(DISCARD_CHANGES_REQUEST);
+      return (await requestConfirmation(DISCARD_CHANGES_REQUEST)) ? 'discard' : null;
     }
-    const choice = await requestChoice({
+    return requestChoice({
       title: 'Save changes first?',
       message: form.removalNotice ?? undefined,
       options: [
@@ -51,18 +51,16 @@ export function useMatchActions(form: MatchForm): MatchActions {
       ],
       cancelLabel: DISCARD_CHANGES_REQUEST.cancelLabel,
     });
-    if (choice === 'save') {
-      form.saveEdits();
-    }
-    return choice !== null;
   }
 
   async function continueMatch(): Promise<void> {
-    if (form.hasChanges && !(await confirmLeaving())) {
+    // Any remaining input, even one equal to the stored value, would override Match Day's changes.
+    const choice = form.hasChanges ? await requestSaveChoice() : 'discard';
+    if (choice === 'discard') {
+      form.discardEdits();
+    } else if (choice === null || !(await form.saveEdits())) {
       return;
     }
-    // Any remaining input, even one equal to the stored value, would override Match Day's changes.
-    form.discardEdits();
     if (isUnfinished(form.editedMatch)) {
       navigation.navigate('MatchDay');
     } else {

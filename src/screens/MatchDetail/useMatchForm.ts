@@ -1,5 +1,4 @@
-import { useMemo, useState } from 'react';
-import { formatSubstitutionNotice } from '../../domain/lineup/substitutionNotice';
+import { useEffect, useMemo, useState } from 'react';
 import type { Match } from '../../domain/match/schema';
 import {
   applyEdits,
@@ -17,7 +16,7 @@ import {
 } from '../../domain/matchEdit/fields';
 import { formatRemovalNotice } from '../../domain/matchEdit/removalNotice';
 import { useServices } from '../../services/ServicesContext';
-import { useMatchStore } from '../../state/hooks';
+import { useAppStores, useMatchStore } from '../../state/hooks';
 
 export interface MatchForm {
   /** The stored match with every valid edit applied. saveEdits writes exactly this value. */
@@ -25,13 +24,13 @@ export interface MatchForm {
   inputs: FieldInputs;
   errors: ParsedFields['errors'];
   isValid: boolean;
+  /** Also true after a failed save, until its write is stored. */
   hasChanges: boolean;
   /** Names the goals that saving removes, or is null if there are none. */
   removalNotice: string | null;
-  /** Counts the substitutions that the edited time moves, or is null if there are none. */
-  substitutionNotice: string | null;
   setInput(name: FieldName, input: string): void;
   updateTimeline(update: (match: Match) => Match): void;
+  /** Also reverts a failed save, so that a retry does not store it. */
   discardEdits(): void;
   /** Resolves with true once the record is written. A failed write is reported and retried. */
   saveEdits(): Promise<boolean>;
@@ -39,8 +38,11 @@ export interface MatchForm {
 
 export function useMatchForm(storedMatch: Match): MatchForm {
   const { clock, idGenerator } = useServices();
+  const { writeQueue } = useAppStores();
   const saveMatch = useMatchStore(state => state.saveMatch);
   const [edits, setEdits] = useState(NO_EDITS);
+  // A failed save changes storedMatch in memory and stays in writeQueue.
+  const [matchBeforeFailedSave, setMatchBeforeFailedSave] = useState<Match | null>(null);
   const editedMatch = useMemo(
     () => applyEdits(storedMatch, edits, () => idGenerator.createId()),
     [storedMatch, edits, idGenerator],
@@ -48,23 +50,51 @@ export function useMatchForm(storedMatch: Match): MatchForm {
   const { errors } = parseFields(edits.inputs);
   const isValid = Object.keys(errors).length === 0;
 
+  useEffect(
+    () =>
+      writeQueue.subscribe(event => {
+        if (event === 'recovered') {
+          setMatchBeforeFailedSave(null);
+        }
+      }),
+    [writeQueue],
+  );
+
+  function clearChanges(): void {
+    setEdits(NO_EDITS);
+    setMatchBeforeFailedSave(null);
+  }
+
+  function discardEdits(): void {
+    clearChanges();
+    if (matchBeforeFailedSave !== null) {
+      saveMatch(matchBeforeFailedSave);
+    }
+  }
+
+  async function saveEdits(): Promise<boolean> {
+    clearChanges();
+    const isStored = await saveMatch(editedMatch);
+    if (!isStored) {
+      setMatchBeforeFailedSave(matchBeforeFailedSave ?? storedMatch);
+    }
+    return isStored;
+  }
+
   return {
     editedMatch,
     inputs: edits.inputs,
     errors,
     isValid,
-    hasChanges: !isValid || hasMatchChanged(storedMatch, editedMatch),
+    hasChanges:
+      !isValid || matchBeforeFailedSave !== null || hasMatchChanged(storedMatch, editedMatch),
     removalNotice: formatRemovalNotice(getRemovedGoals(storedMatch, editedMatch), editedMatch),
-    substitutionNotice: formatSubstitutionNotice(storedMatch.lineup, editedMatch.lineup),
     setInput(name, input) {
       const nowMs = clock.getNowMs();
       setEdits(currentEdits => editField(currentEdits, name, input, nowMs));
     },
     updateTimeline: update => setEdits(editTimeline(edits, update(editedMatch))),
-    discardEdits: () => setEdits(NO_EDITS),
-    saveEdits() {
-      setEdits(NO_EDITS);
-      return saveMatch(editedMatch);
-    },
+    discardEdits,
+    saveEdits,
   };
 }

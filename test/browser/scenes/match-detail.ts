@@ -44,12 +44,21 @@ export const scenes: Scene[] = [
     await getControl(page, 'Seconds').fill('75');
   }),
   createScene('dropped-goal', 'season', 1, lowerScore),
-  createScene('moved-substitutions', 'season', 1, page => getControl(page, 'Minutes').fill('5')),
   createScene('date-picker', 'season', 1, page => tapTestId(page, 'match-date')),
   createScene('discard', 'season', 1, async page => {
     await lowerScore(page);
     await tapControl(page, 'Back');
   }),
+  {
+    name: 'failed-save',
+    query: 'sample=season&storage=error',
+    async open(page) {
+      await openMatchDetail(page, 1);
+      await lowerScore(page);
+      await tapTestId(page, 'match-save');
+      await getControl(page, 'Retry').waitFor();
+    },
+  },
   createScene('resume-with-edits', 'season', 0, async page => {
     await lowerScore(page);
     await tapControl(page, 'Resume match');

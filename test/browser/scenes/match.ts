@@ -108,14 +108,6 @@ export const scenes: Scene[] = [
   },
   { name: 'shoot-out-sheet', query: SEASON, open: recordShootOut },
   { name: 'clock-sheet', query: SEASON, open: createTapSequence('resume-card', 'match-clock') },
-  {
-    name: 'clock-sheet-moved-substitutions',
-    query: SEASON,
-    async open(page) {
-      await createTapSequence('resume-card', 'match-clock')(page);
-      await getByTestId(page, 'clock-minutes-input').fill('3');
-    },
-  },
   { name: 'half-length-sheet', open: createTapSequence('open-match-day', 'half-length') },
   { name: 'reset-dialog', query: SEASON, open: createTapSequence('resume-card', 'clock-reset') },
   { name: 'finish-dialog', query: SEASON, open: createTapSequence('resume-card', 'match-finish') },

@@ -1,7 +1,9 @@
 import { createLineupFixture, createSubstitutionFixture } from '../../../../test/fixtures/lineup';
 import { createMatchFixture } from '../../../../test/fixtures/records';
 import { createGoalFixture } from '../../../../test/fixtures/matchEvents';
-import { getElapsedMs, resetClock, setElapsedMs } from '../clock';
+import { addSubstitution } from '../../lineup/substitutions';
+import { getElapsedMs, MINUTE_MS, resetClock, selectPeriod, setElapsedMs } from '../clock';
+import type { Match } from '../schema';
 
 const liveMatch = createMatchFixture({ status: 'live', elapsedMs: 5_000, runningSince: 100_000 });
 
@@ -33,6 +35,12 @@ describe('resetClock', () => {
     const match = createMatchFixture({ elapsedMs: 900_000, lineup: createLineup(10) });
 
     expect(resetClock(match).lineup).toMatchObject({ starterIds: ['ava'], substitutions: [] });
+  });
+
+  it('clears the recorded reductions', () => {
+    const loweredMatch = setElapsedMs(createMatchFixture({ elapsedMs: 900_000 }), 300_000, 0);
+
+    expect(resetClock(loweredMatch).clockReductions).toBeUndefined();
   });
 });
 
@@ -101,5 +109,79 @@ describe('setElapsedMs', () => {
     const { lineup } = setElapsedMs(match, 3_840_000, 0, '1');
 
     expect(lineup?.substitutions[0].elapsedMs).toBe(3_720_000);
+  });
+});
+
+describe('raising the clock after a reduction', () => {
+  /** A live match at 40:00, in two halves of 20 minutes, with substitutions after 10 and 30. */
+  const match = createMatchFixture({
+    status: 'live',
+    runningSince: 0,
+    half: '2',
+    elapsedMs: 2_400_000,
+    periodElapsedMs: { 1: 1_200_000, 2: 1_200_000, ET1: 0, ET2: 0 },
+    lineup: createLineupFixture({
+      substitutions: [
+        createSubstitutionFixture(10, 'ruby', 'ava'),
+        createSubstitutionFixture(30, 'maya', 'priya'),
+      ],
+    }),
+  });
+
+  function correctClock(current: Match, minutes: number, nowMinutes = 0) {
+    return setElapsedMs(current, minutes * MINUTE_MS, nowMinutes * MINUTE_MS);
+  }
+
+  function getSubstitutionMinutes({ lineup }: Match) {
+    return lineup?.substitutions.map(({ elapsedMs }) => elapsedMs / MINUTE_MS);
+  }
+
+  it('restores the substitution times', () => {
+    expect(getSubstitutionMinutes(correctClock(correctClock(match, 4), 40))).toEqual([10, 30]);
+  });
+
+  it('restores the time of each half', () => {
+    expect(correctClock(correctClock(match, 4), 40).periodElapsedMs).toEqual({
+      1: 1_200_000,
+      2: 1_200_000,
+      ET1: 0,
+      ET2: 0,
+    });
+  });
+
+  it('restores the substitution times after the clock ran on', () => {
+    expect(getSubstitutionMinutes(correctClock(correctClock(match, 4), 43, 3))).toEqual([10, 30]);
+  });
+
+  it('restores the substitution times after two reductions', () => {
+    const loweredMatch = correctClock(correctClock(match, 14), 4);
+
+    expect(getSubstitutionMinutes(correctClock(loweredMatch, 40))).toEqual([10, 30]);
+  });
+
+  it('limits the restored times to the corrected time', () => {
+    expect(getSubstitutionMinutes(correctClock(correctClock(match, 2), 25))).toEqual([10, 25]);
+  });
+
+  it('moves a substitution that was made at the mistyped time', () => {
+    const loweredMatch = correctClock(match, 4);
+    const substitution = createSubstitutionFixture(5, 'ava', 'ruby');
+    const lineup = addSubstitution(loweredMatch.lineup!, substitution);
+
+    const raisedMatch = correctClock({ ...loweredMatch, lineup }, 43, 3);
+
+    expect(getSubstitutionMinutes(raisedMatch)).toEqual([10, 30, 41]);
+  });
+
+  it('keeps an earlier reduction when only the latest one is reverted', () => {
+    const mistypedMatch = correctClock(correctClock(match, 25), 3, 10);
+
+    expect(getSubstitutionMinutes(correctClock(mistypedMatch, 35, 10))).toEqual([10, 25]);
+  });
+
+  it('keeps the reduction of another half', () => {
+    const extraTimeMatch = selectPeriod(correctClock(match, 25), 'ET1', 0);
+
+    expect(getSubstitutionMinutes(correctClock(extraTimeMatch, 32, 5))).toEqual([10, 25]);
   });
 });
