@@ -206,3 +206,41 @@ describe('a past match', () => {
     expect(screen.getByLabelText('Ruby, number 9, 50 minutes')).toBeOnTheScreen();
   });
 });
+
+describe('a player who is removed and added again', () => {
+  async function removeRuby() {
+    await launchWithSeason();
+    await pressControl('Squad');
+    await pressControl('9 Ruby');
+    await pressControl('Remove');
+    await pressTestId('dialog-confirm');
+  }
+
+  async function addInSheet() {
+    await pressControl('Add player');
+    await enterText('Name', 'Ruby');
+    await pressControl('Save');
+  }
+
+  async function addFromList() {
+    await pressTestId('squad-import');
+    await enterText('Your list', '7 Ruby');
+    await pressControl('Preview');
+    await pressTestId('squad-import-save');
+  }
+
+  it.each([
+    ['Add player', addInSheet],
+    ['Paste a list', addFromList],
+  ])('has one row with the earlier totals after %s', async (_description, addRuby) => {
+    await removeRuby();
+    await addRuby();
+    await pressControl('Back');
+
+    await openSeason();
+
+    expect(screen.getByLabelText(/^Ruby,/)).toHaveAccessibleName(
+      'Ruby, 1 appearance, 50 minutes, 1 goal, 0 assists',
+    );
+  });
+});

@@ -1,6 +1,7 @@
 import { useConfirmation } from '../../design-system';
 import type { PlayerDetails } from '../../domain/squad/playerForm';
 import { removePlayer, upsertPlayer } from '../../domain/squad/players';
+import { restoreFormerIds } from '../../domain/squad/restoreFormerIds';
 import type { Player } from '../../domain/squad/schema';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStores } from '../../state/hooks';
@@ -14,7 +15,7 @@ interface PlayerActions {
 
 export function usePlayerActions(): PlayerActions {
   const { idGenerator } = useServices();
-  const { squadStore } = useAppStores();
+  const { matchStore, squadStore } = useAppStores();
   const requestConfirmation = useConfirmation();
 
   function updatePlayers(update: (players: Player[]) => Player[]): void {
@@ -24,6 +25,12 @@ export function usePlayerActions(): PlayerActions {
 
   function savePlayer(player: Player): void {
     updatePlayers(players => upsertPlayer(players, player));
+  }
+
+  function addPlayer(details: PlayerDetails): void {
+    const player = { id: idGenerator.createId(), ...details };
+    const matches = [...matchStore.getState().matchesById.values()];
+    updatePlayers(players => restoreFormerIds([...players, player], players, matches));
   }
 
   async function requestRemoval(player: Player): Promise<boolean> {
@@ -39,9 +46,5 @@ export function usePlayerActions(): PlayerActions {
     return isConfirmed;
   }
 
-  return {
-    addPlayer: details => savePlayer({ id: idGenerator.createId(), ...details }),
-    savePlayer,
-    requestRemoval,
-  };
+  return { addPlayer, savePlayer, requestRemoval };
 }

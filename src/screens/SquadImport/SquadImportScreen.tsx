@@ -7,6 +7,7 @@ import {
   DISCARD_CHANGES_REQUEST,
   DoubleTapGuard,
   Header,
+  SaveButton,
   showToast,
   useConfirmation,
 } from '../../design-system';
@@ -18,6 +19,7 @@ import {
   reviewImport,
   type RowReview,
 } from '../../domain/squad/paste/reviewImport';
+import { restoreFormerIds } from '../../domain/squad/restoreFormerIds';
 import { formatCount } from '../../domain/text/text';
 import { useServices } from '../../services/ServicesContext';
 import { useAppStores } from '../../state/hooks';
@@ -39,7 +41,7 @@ function getSaveLabel(reviews: RowReview[]): string {
 export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): ReactElement {
   const { idGenerator } = useServices();
   const requestConfirmation = useConfirmation();
-  const { squadStore } = useAppStores();
+  const { matchStore, squadStore } = useAppStores();
   // A snapshot, so that the preview does not change while the screen closes after saving.
   const [players] = useState(() => squadStore.getState().record.players);
   const [step, setStep] = useState<Step>('input');
@@ -82,11 +84,13 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
 
   async function savePlayers(reviews: RowReview[]): Promise<void> {
     setStep('saved');
-    const nextPlayers = applyImport(players, reviews, () => idGenerator.createId());
-    if (
-      nextPlayers !== players &&
-      (await squadStore.getState().updateRecord({ players: nextPlayers }))
-    ) {
+    const importedPlayers = applyImport(players, reviews, () => idGenerator.createId());
+    if (importedPlayers === players) {
+      return;
+    }
+    const matches = [...matchStore.getState().matchesById.values()];
+    const nextPlayers = restoreFormerIds(importedPlayers, players, matches);
+    if (await squadStore.getState().updateRecord({ players: nextPlayers })) {
       showToast({ tone: 'success', message: 'Squad updated' });
     }
   }
@@ -103,8 +107,10 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
 
   const reviews = reviewImport(rows, players);
   const invalidCount = countReviews(reviews, 'invalid');
+  // While its label is an instruction, the button has no tick.
+  const SubmitButton = invalidCount > 0 ? Button : SaveButton;
   const saveButton = (
-    <Button
+    <SubmitButton
       label={
         invalidCount > 0 ? `${formatCount(invalidCount, 'row')} to fix` : getSaveLabel(reviews)
       }
