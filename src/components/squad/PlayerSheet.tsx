@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Button, Sheet, spacing, TextField } from '../../design-system';
+import { Button, SaveButton, Sheet, spacing, TextField } from '../../design-system';
 import {
   parsePlayerForm,
   type PlayerDetails,
@@ -72,12 +72,7 @@ export function PlayerSheet({
               onPress={saveAndContinue}
             />
           )}
-          <Button
-            label="Save"
-            isDisabled={details === null}
-            style={styles.fill}
-            onPress={savePlayer}
-          />
+          <SaveButton isDisabled={details === null} style={styles.fill} onPress={savePlayer} />
         </>
       }
     >

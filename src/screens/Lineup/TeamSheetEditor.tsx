@@ -9,6 +9,7 @@ import {
   Field,
   ListGroup,
   ListRow,
+  SaveButton,
   SectionLabel,
   SegmentedControl,
   spacing,
@@ -94,6 +95,9 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
     }
   }
 
+  const canSave = team !== null && starterCount > 0;
+  // While its label is an instruction, the button has no tick.
+  const SubmitButton = canSave ? SaveButton : Button;
   const actions = (
     <>
       {teamSheet.canRepeatStarters && (
@@ -104,9 +108,9 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
           onPress={teamSheet.repeatStarters}
         />
       )}
-      <Button
+      <SubmitButton
         label={getSaveLabel(team, starterCount)}
-        isDisabled={team === null || starterCount === 0}
+        isDisabled={!canSave}
         testID="lineup-save"
         onPress={saveLineup}
       />

@@ -1,6 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, NumberField, SegmentedControl, Sheet, spacing, Text } from '../../design-system';
+import {
+  NumberField,
+  SaveButton,
+  SegmentedControl,
+  Sheet,
+  spacing,
+  Text,
+} from '../../design-system';
 import { PERIOD_LENGTH_MINUTES_RANGE } from '../../domain/match/schema';
 import { parseInteger } from '../../domain/text/fields';
 import { useSettingsStore } from '../../state/hooks';
@@ -38,9 +45,7 @@ export function PeriodLengthSheet({ onClose }: { onClose(): void }): ReactElemen
       hasUnsavedInput={isEdited}
       onClose={onClose}
       footer={
-        <Button
-          label="Save"
-          icon="confirm"
+        <SaveButton
           isDisabled={!isValid}
           style={styles.fill}
           testID="half-length-save"

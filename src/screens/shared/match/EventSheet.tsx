@@ -4,6 +4,7 @@ import { CARD_LABELS } from '../../../components/match/CardMark';
 import { GOAL_KIND_LABELS } from '../../../components/match/EventRow';
 import {
   Button,
+  SaveButton,
   SegmentedControl,
   Sheet,
   TextField,
@@ -93,9 +94,7 @@ export function EventSheet({
               onPress={requestDeletion}
             />
           )}
-          <Button
-            label="Save"
-            icon="confirm"
+          <SaveButton
             isDisabled={editedEvent === null}
             style={styles.save}
             testID="event-save"
