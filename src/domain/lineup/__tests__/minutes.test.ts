@@ -26,7 +26,7 @@ describe('getPlayingTimes', () => {
     expect(getMinutesById(lineup, 20)).toEqual({ maya: 20, ruby: 12, ava: 8, priya: 0 });
   });
 
-  it('adds up the intervals of a player who comes back on', () => {
+  it('sums the intervals of a player who returns to the pitch', () => {
     const lineup = createLineupFixture({
       substitutions: [
         createSubstitutionFixture(10, 'ruby', 'ava'),

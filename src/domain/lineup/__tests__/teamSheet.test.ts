@@ -100,4 +100,10 @@ describe('findPreviousStarterIds', () => {
 
     expect(findPreviousStarterIds(matches)).toEqual(['ava']);
   });
+
+  it('ignores an unfinished match', () => {
+    const match = createMatchFixture({ status: 'paused', lineup: createLineupFixture() });
+
+    expect(findPreviousStarterIds([match])).toEqual([]);
+  });
 });

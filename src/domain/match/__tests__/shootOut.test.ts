@@ -9,7 +9,7 @@ import {
 const oneKickMatch = addShootOutKick(createMatchFixture(), { team: 'away', isScored: true });
 const twoKickMatch = addShootOutKick(oneKickMatch, { team: 'home', isScored: false });
 
-it('keeps a scored kick out of the match score', () => {
+it('excludes a scored kick from the match score', () => {
   expect(oneKickMatch.awayScore).toBe(0);
 });
 

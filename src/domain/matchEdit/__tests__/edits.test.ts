@@ -50,7 +50,7 @@ function getEventIds(match) {
 }
 
 describe('applyEdits', () => {
-  it('writes names, date and notes', () => {
+  it('applies names, date and notes', () => {
     const values = {
       homeName: 'Rovers',
       awayName: 'Oak Park',
@@ -65,7 +65,7 @@ describe('applyEdits', () => {
     expect(applyInputs(finishedMatch, { homeName: '', homeScore: 'x' })).toEqual(finishedMatch);
   });
 
-  it('drops the latest goal of a lowered score', () => {
+  it('removes the latest goal of a lowered score', () => {
     expect(getEventIds(applyInputs(finishedMatch, { homeScore: '1' }))).toEqual(['ruby', 'tigers']);
   });
 
@@ -90,11 +90,11 @@ describe('applyEdits', () => {
     expect(applyInputs(finishedMatch, { minutes: '90' }).elapsedMs).toBe(5_414_000);
   });
 
-  it('leaves the clock of a live match untouched when another field is edited', () => {
+  it('does not change the clock of a live match when another field is edited', () => {
     expect(applyInputs(liveMatch, { notes: 'Windy' })).toEqual({ ...liveMatch, notes: 'Windy' });
   });
 
-  it('runs the clock of a live match on from the edited time', () => {
+  it('continues the clock of a live match from the edited time', () => {
     const editedMatch = applyInputs(liveMatch, { minutes: '10', seconds: '30' });
 
     expect(getElapsedMs(editedMatch, NOW_MS + 5_000)).toBe(635_000);
@@ -120,7 +120,7 @@ describe('applyEdits', () => {
 });
 
 describe('editTimeline', () => {
-  it('lets a deleted goal lower a score that was typed earlier', () => {
+  it('subtracts a deleted goal from a score that was typed earlier', () => {
     const typedEdits = editField(NO_EDITS, 'homeScore', '3', NOW_MS);
     const timeline = removeEvent(applyEdits(finishedMatch, typedEdits, createId), 'ruby');
 
@@ -148,15 +148,15 @@ describe('formatRemovalNotice', () => {
     return formatRemovalNotice(getRemovedGoals(match, applyInputs(match, inputs)), match);
   }
 
-  it('returns null when no goal is dropped', () => {
+  it('returns null when no goal is removed', () => {
     expect(getNotice(finishedMatch, { homeScore: '3' })).toBeNull();
   });
 
-  it('names the scorer and minute of a dropped goal', () => {
+  it('names the scorer and minute of a removed goal', () => {
     expect(getNotice(finishedMatch, { homeScore: '1' })).toBe('Saving removes 1 goal: Ava 30′');
   });
 
-  it('names the team of a dropped goal without a scorer', () => {
+  it('names the team of a removed goal without a scorer', () => {
     expect(getNotice(finishedMatch, { homeScore: '1', awayScore: '0' })).toBe(
       'Saving removes 2 goals: Ava 30′, Tigers 45+1′',
     );

@@ -92,11 +92,11 @@ describe('messages', () => {
     expect(parsePlayers(text)).toEqual(EXPECTED_UNNUMBERED_PLAYERS);
   });
 
-  it('gives a line without a number a player without one', () => {
+  it('parses a line without a number among numbered lines', () => {
     expect(parsePlayers('Mia\n7 Zoë\n10 Ana')).toEqual(['|Mia', '7|Zoë', '10|Ana']);
   });
 
-  it('does not take a list position for the number of a player without one', () => {
+  it('does not parse a list index as the number of a player without one', () => {
     expect(parsePlayers('1. Zoë (7)\n2. Mia\n3. Kai (1)')).toEqual(['7|Zoë', '|Mia', '1|Kai']);
   });
 

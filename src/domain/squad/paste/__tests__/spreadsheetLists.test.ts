@@ -82,11 +82,11 @@ describe('other decimal-like text', () => {
     expect(parsePlayers('7.05 Zoë')).toEqual(['7.05|Zoë']);
   });
 
-  it('keeps a zero cell apart from the cell before it', () => {
+  it('does not parse a zero cell as the decimal part of the previous cell', () => {
     expect(parsePlayers('Name,No,Goals,Age\nZoë,7,0,9')).toEqual(['7|Zoë']);
   });
 
-  it('does not take a kick-off time for a player', () => {
+  it('does not parse a kick-off time as a player', () => {
     expect(parsePlayers('KO 10.00\n7 Zoë')).toEqual(['7|Zoë']);
   });
 });
