@@ -1,4 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import assert from 'node:assert/strict';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 export const PROJECT_DIRECTORY = path.resolve(__dirname, '..');
@@ -9,6 +10,10 @@ export function resolveProjectPath(...segments: string[]): string {
 
 export function readProjectFile(filePath: string): string {
   return readFileSync(resolveProjectPath(filePath), 'utf8');
+}
+
+export function assertPathExists(filePath: string): void {
+  assert.ok(existsSync(resolveProjectPath(filePath)), `${filePath} does not exist`);
 }
 
 /** Returns the project-relative paths under directory, at any depth, that match pattern. */

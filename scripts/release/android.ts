@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { XMLParser } from 'fast-xml-parser';
 import appManifest from '../../app.json';
 import { darkColors, lightColors } from '../../src/design-system/tokens/colors';
-import { listProjectFiles, readProjectFile, resolveProjectPath } from '../projectFiles';
+import { assertPathExists, listProjectFiles, readProjectFile } from '../projectFiles';
 import { listNativeLibraries } from './nativeLibraries';
 
 const SOURCE_DIRECTORY = 'android/app/src';
+const MAIN_MANIFEST_PATH = `${SOURCE_DIRECTORY}/main/AndroidManifest.xml`;
 const RESOURCE_DIRECTORY = `${SOURCE_DIRECTORY}/main/res`;
 const CLASS_DIRECTORY = `${SOURCE_DIRECTORY}/main/java/com/chalkwhistle/app`;
 /** Matches references such as "@color/name", except AppCompat's, whose names start with abc_. */
@@ -73,11 +73,11 @@ export function checkAndroidResources(): void {
 }
 
 export function checkAndroidClasses(): void {
-  const manifestPath = `${SOURCE_DIRECTORY}/main/AndroidManifest.xml`;
   for (const tagName of ['application', 'activity']) {
-    for (const { attributes } of findElements(manifestPath, tagName)) {
-      const classPath = `${CLASS_DIRECTORY}/${attributes['android:name']?.slice(1)}.kt`;
-      assert.ok(existsSync(resolveProjectPath(classPath)), `${classPath} does not exist`);
+    const elements = findElements(MAIN_MANIFEST_PATH, tagName);
+    assert.ok(elements.length > 0, `${MAIN_MANIFEST_PATH} has no ${tagName} element`);
+    for (const { attributes } of elements) {
+      assertPathExists(`${CLASS_DIRECTORY}/${attributes['android:name']?.slice(1)}.kt`);
     }
   }
   assert.ok(
@@ -92,7 +92,7 @@ export function checkAndroidPermissions(): void {
     ...listNativeLibraries().flatMap(packageName =>
       listProjectFiles(`node_modules/${packageName}/android/src`, /main\/AndroidManifest\w*\.xml$/),
     ),
-    `${SOURCE_DIRECTORY}/main/AndroidManifest.xml`,
+    MAIN_MANIFEST_PATH,
     `${SOURCE_DIRECTORY}/release/AndroidManifest.xml`,
   ];
   const permissions = new Map<string | undefined, object>();
@@ -110,7 +110,7 @@ export function checkAndroidPermissions(): void {
 }
 
 export function checkAndroidBackupRules(): void {
-  const [application] = findElements(`${SOURCE_DIRECTORY}/main/AndroidManifest.xml`, 'application');
+  const [application] = findElements(MAIN_MANIFEST_PATH, 'application');
   assert.equal(application?.attributes['android:allowBackup'], 'false');
   assert.equal(application.attributes['android:dataExtractionRules'], '@xml/data_extraction_rules');
 }

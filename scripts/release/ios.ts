@@ -1,12 +1,16 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { XMLValidator } from 'fast-xml-parser';
 import * as plist from 'plist';
 import * as xcode from 'xcode';
 import appManifest from '../../app.json';
 import { darkColors, lightColors } from '../../src/design-system/tokens/colors';
-import { listProjectFiles, readProjectFile, resolveProjectPath } from '../projectFiles';
+import {
+  assertPathExists,
+  listProjectFiles,
+  readProjectFile,
+  resolveProjectPath,
+} from '../projectFiles';
 import { listNativeLibraries } from './nativeLibraries';
 
 const APP_DIRECTORY = 'ios/Chalkwhistle';
@@ -14,6 +18,10 @@ const ASSET_DIRECTORY = `${APP_DIRECTORY}/Images.xcassets`;
 const XCODE_PROJECT_DIRECTORY = 'ios/Chalkwhistle.xcodeproj';
 /** Files that "pod install" generates. */
 const COCOAPODS_PATH_PREFIX = 'Target Support Files/';
+const ORIENTATION_KEYS = [
+  'UISupportedInterfaceOrientations',
+  'UISupportedInterfaceOrientations~ipad',
+] as const;
 
 interface InfoPlist extends Record<string, unknown> {
   UIAppFonts: string[];
@@ -73,16 +81,12 @@ export function listTargetFiles(): string[] {
     .map(reference => path.posix.join('ios', removeQuotes(reference.path)));
 }
 
-function assertExists(filePath: string): void {
-  assert.ok(existsSync(resolveProjectPath(filePath)), `${filePath} does not exist`);
-}
-
 export function checkXcodeFiles(): void {
   listEntries(readProjectObjects().PBXFileReference)
     .filter(reference => removeQuotes(reference.sourceTree) === '<group>')
     .map(reference => removeQuotes(reference.path))
     .filter(filePath => !filePath.startsWith(COCOAPODS_PATH_PREFIX))
-    .forEach(filePath => assertExists(`ios/${filePath}`));
+    .forEach(filePath => assertPathExists(`ios/${filePath}`));
 
   const targetFiles = listTargetFiles();
   for (const filePath of listProjectFiles(APP_DIRECTORY, /\.(swift|xcassets|xcprivacy)$/)) {
@@ -118,10 +122,7 @@ export function checkInfoPlist(): void {
   usageKeys.forEach(key => assert.ok(info[key], `${key} is empty`));
   assert.ok(info.UIApplicationSceneManifest, 'UIApplicationSceneManifest is missing');
 
-  for (const key of [
-    'UISupportedInterfaceOrientations',
-    'UISupportedInterfaceOrientations~ipad',
-  ] as const) {
+  for (const key of ORIENTATION_KEYS) {
     for (const orientation of ['Portrait', 'LandscapeLeft', 'LandscapeRight']) {
       assert.ok(
         info[key].includes(`UIInterfaceOrientation${orientation}`),
@@ -138,11 +139,11 @@ export function checkAssetCatalog(): void {
     );
     images
       .flatMap(image => image.filename ?? [])
-      .forEach(fileName => assertExists(path.join(path.dirname(contentsPath), fileName)));
+      .forEach(fileName => assertPathExists(path.join(path.dirname(contentsPath), fileName)));
   }
 
   const { UIColorName, UIImageName } = readInfoPlist().UILaunchScreen;
-  assertExists(`${ASSET_DIRECTORY}/${UIImageName}.imageset`);
+  assertPathExists(`${ASSET_DIRECTORY}/${UIImageName}.imageset`);
   const colorSet: ColorSet = JSON.parse(
     readProjectFile(`${ASSET_DIRECTORY}/${UIColorName}.colorset/Contents.json`),
   );

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import path from 'node:path';
 import { parseAllDocuments } from 'yaml';
-import { listProjectFiles, readProjectFile } from '../projectFiles';
+import { assertPathExists, listProjectFiles, readProjectFile } from '../projectFiles';
 import { createTestIdPattern } from './testIds';
 
 const APP_ID = 'com.chalkwhistle.app';
@@ -40,30 +40,29 @@ function findStrings(value: unknown, key: string): string[] {
   );
 }
 
-export function checkMaestroFlows(): void {
-  const flowPaths = listProjectFiles('.maestro', /flows\/.+\.yaml$/);
-  const flows = flowPaths.map(readFlow);
-  const testIdPattern = createTestIdPattern();
-
-  for (const { filePath, config, commands } of flows) {
-    assert.equal(config.appId, APP_ID, `${filePath} has appId ${config.appId}`);
-    for (const name of commands.flatMap(command =>
-      typeof command === 'string' ? command : Object.keys(command),
-    )) {
-      assert.ok(COMMAND_NAMES.includes(name), `${filePath} has unknown command ${name}`);
-    }
-    for (const reference of [
-      ...findStrings(commands, 'runFlow'),
-      ...findStrings(commands, 'file'),
-    ]) {
-      const subflowPath = path.posix.join(path.posix.dirname(filePath), reference);
-      assert.ok(flowPaths.includes(subflowPath), `${filePath} runs missing flow ${subflowPath}`);
-    }
-    for (const testId of findStrings(commands, 'id')) {
-      assert.ok(testIdPattern.test(testId), `${filePath} selects id ${testId}, which src/ lacks`);
-    }
+function checkCommandNames({ filePath, commands }: Flow): void {
+  const names = commands.flatMap(command =>
+    typeof command === 'string' ? command : Object.keys(command),
+  );
+  for (const name of names) {
+    assert.ok(COMMAND_NAMES.includes(name), `${filePath} has unknown command ${name}`);
   }
+}
 
+function checkSubflowPaths({ filePath, commands }: Flow): void {
+  const relativePaths = [...findStrings(commands, 'runFlow'), ...findStrings(commands, 'file')];
+  for (const relativePath of relativePaths) {
+    assertPathExists(path.join(path.dirname(filePath), relativePath));
+  }
+}
+
+function checkTestIds({ filePath, commands }: Flow, testIdPattern: RegExp): void {
+  for (const testId of findStrings(commands, 'id')) {
+    assert.ok(testIdPattern.test(testId), `${filePath} selects id ${testId}, which src/ lacks`);
+  }
+}
+
+function checkAcceptanceCoverage(flows: Flow[]): void {
   for (let checkNumber = 1; checkNumber <= ACCEPTANCE_CHECK_COUNT; checkNumber++) {
     const namePrefix = `acceptance check ${checkNumber}:`;
     assert.ok(
@@ -71,4 +70,16 @@ export function checkMaestroFlows(): void {
       `No flow has a name that starts with "${namePrefix}"`,
     );
   }
+}
+
+export function checkMaestroFlows(): void {
+  const flows = listProjectFiles('.maestro', /flows\/.+\.yaml$/).map(readFlow);
+  const testIdPattern = createTestIdPattern();
+  for (const flow of flows) {
+    assert.equal(flow.config.appId, APP_ID, `${flow.filePath} has appId ${flow.config.appId}`);
+    checkCommandNames(flow);
+    checkSubflowPaths(flow);
+    checkTestIds(flow, testIdPattern);
+  }
+  checkAcceptanceCoverage(flows);
 }

@@ -38,14 +38,11 @@ export function checkCodegen(outputDirectory: string): void {
       readProjectFile(`node_modules/${packageName}/package.json`),
     );
     assert.ok(codegenConfig, `${packageName} has no codegenConfig for the New Architecture`);
-    for (const platformDirectory of ['android', 'ios']) {
+    const libraryPaths = outputPaths.filter(outputPath => outputPath.includes(codegenConfig.name));
+    for (const platform of ['android', 'ios']) {
       assert.ok(
-        outputPaths.some(
-          outputPath =>
-            outputPath.split(path.sep).includes(platformDirectory) &&
-            outputPath.includes(codegenConfig.name),
-        ),
-        `Codegen wrote no ${platformDirectory} file for ${packageName}`,
+        libraryPaths.some(outputPath => outputPath.split(path.sep).includes(platform)),
+        `Codegen wrote no ${platform} file for ${packageName}`,
       );
     }
   }
