@@ -10,6 +10,7 @@ import type {
   MatchEvent,
   Participant,
 } from '../../src/domain/match/schema';
+import { getElement } from '../../src/domain/shared/getElement';
 import type { Team } from '../../src/domain/shared/schema';
 import { formatTimestamp } from '../../src/domain/shared/timestamp';
 import type { Squad } from '../../src/domain/squad/schema';
@@ -66,12 +67,13 @@ function buildEvents(match: Match, spec: MatchSpec, squad: Squad): MatchEvent[] 
   );
 }
 
-/** The first player keeps goal throughout. The others rotate, starting at index rotation. */
-function buildLineup(squad: Squad, team: Team, elapsedMs: number, rotation: number): Lineup {
+/** The first player keeps goal throughout. The others rotate, starting at startIndex. */
+function buildLineup(squad: Squad, team: Team, elapsedMs: number, startIndex: number): Lineup {
   const playerIds = squad.players.map(player => player.id);
   const outfieldIds = playerIds.slice(1);
-  const getOutfieldId = (index: number): string =>
-    outfieldIds[(rotation + index) % outfieldIds.length] ?? '';
+  function getOutfieldId(index: number): string {
+    return getElement(outfieldIds, (startIndex + index) % outfieldIds.length);
+  }
   const outfieldCount = TEAM_SIZE - 1;
   const substitutions: Substitution[] = SUBSTITUTION_MINUTES.map((minute, index) => ({
     elapsedMs: minute * MINUTE_MS,
@@ -82,20 +84,20 @@ function buildLineup(squad: Squad, team: Team, elapsedMs: number, rotation: numb
     team,
     players: squad.players,
     starterIds: [
-      ...playerIds.slice(0, 1),
+      getElement(playerIds, 0),
       ...Array.from({ length: outfieldCount }, (_, index) => getOutfieldId(index)),
     ],
     substitutions: substitutions.filter(substitution => substitution.elapsedMs < elapsedMs),
   };
 }
 
-/** Returns a finished match. variation changes its length and its starters deterministically. */
+/** Returns a finished match. seed determines its length, from 51:40 to 53:29, and its starters. */
 export function buildMatch(
   id: string,
   spec: MatchSpec,
   squad: Squad,
   kickOff: Date,
-  variation: number,
+  seed: number,
 ): Match {
   const isHome = spec.team === 'home';
   const names = {
@@ -103,7 +105,7 @@ export function buildMatch(
     defaultAwayName: isHome ? spec.opponentName : squad.teamName,
   };
   const match = createMatch(id, { ...names, ...PERIOD_LENGTHS }, kickOff.getTime());
-  const elapsedMs = spec.elapsedMs ?? joinDuration(51, 40 + ((variation * 37) % 110));
+  const elapsedMs = spec.elapsedMs ?? joinDuration(51, 40 + ((seed * 37) % 110));
   const events = buildEvents(match, spec, squad);
   const goals = events.filter(isGoal);
   return {
@@ -121,7 +123,7 @@ export function buildMatch(
       team: index % 2 === 0 ? 'home' : 'away',
       isScored,
     })),
-    lineup: buildLineup(squad, spec.team, elapsedMs, variation),
+    lineup: buildLineup(squad, spec.team, elapsedMs, seed),
   };
 }
 

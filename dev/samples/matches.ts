@@ -3,6 +3,9 @@ import { subDays } from 'date-fns/subDays';
 import { subWeeks } from 'date-fns/subWeeks';
 import { MAX_DISPLAYED_MS } from '../../src/domain/match/clock';
 import { NOTES_MAX_LENGTH, type Match } from '../../src/domain/match/schema';
+import { getElement } from '../../src/domain/shared/getElement';
+import { TEAM_NAME_MAX_LENGTH } from '../../src/domain/shared/schema';
+import type { Squad } from '../../src/domain/squad/schema';
 import { buildLiveMatch, buildMatch, type MatchSpec } from './buildMatch';
 import { LONG_SQUAD, SEASON_SQUAD } from './squad';
 
@@ -100,18 +103,23 @@ function getKickOff(day: Date): Date {
   return new Date(day.getFullYear(), day.getMonth(), day.getDate(), KICK_OFF_HOUR);
 }
 
-/** Returns the Lions under-10s' match in progress and one finished match per past Saturday. */
-export function createSeasonMatches(nowMs: number): Match[] {
+/** Returns one finished match per Saturday before nowMs, newest first. */
+function buildWeeklyMatches(specs: MatchSpec[], squad: Squad, nowMs: number): Match[] {
   const lastKickOff = getKickOff(previousSaturday(nowMs));
+  return specs.map((spec, index) =>
+    buildMatch(`match-${index + 1}`, spec, squad, subWeeks(lastKickOff, index), index),
+  );
+}
+
+/** Returns the Lions under-10s' match in progress and their finished matches. */
+export function createSeasonMatches(nowMs: number): Match[] {
   return [
     buildLiveMatch('match-live', LIVE_SPEC, SEASON_SQUAD, nowMs),
-    ...SEASON_SPECS.map((spec, index) =>
-      buildMatch(`match-${index + 1}`, spec, SEASON_SQUAD, subWeeks(lastKickOff, index), index),
-    ),
+    ...buildWeeklyMatches(SEASON_SPECS, SEASON_SQUAD, nowMs),
   ];
 }
 
-/** Returns a spec in which the teams score alternately and each of our goals has a new scorer. */
+/** Returns a spec in which the teams score alternately and the squad's players score in turn. */
 function createLongSpec(opponentName: string, goalCount: number): MatchSpec {
   const { players } = LONG_SQUAD;
   return {
@@ -120,7 +128,7 @@ function createLongSpec(opponentName: string, goalCount: number): MatchSpec {
     events: Array.from({ length: goalCount }, (_, index) => ({
       minute: String(1 + Math.floor((index * 34) / goalCount)),
       isOpponent: index % 2 === 1,
-      playerId: index % 2 === 0 ? players[(index / 2) % players.length]?.id : undefined,
+      playerId: index % 2 === 0 ? getElement(players, (index / 2) % players.length).id : undefined,
     })),
     notes: 'Keep the ball moving and switch the play early. '.repeat(11).slice(0, NOTES_MAX_LENGTH),
   };
@@ -131,18 +139,19 @@ export function createLongMatches(nowMs: number): Match[] {
   const longestName = 'Borussia Mönchengladbach U10 B';
   const shootOutResults = Array.from({ length: 24 }, (_, index) => index < 23);
   const specs: MatchSpec[] = [
-    { ...createLongSpec('W'.repeat(30), 198), shootOutResults, elapsedMs: MAX_DISPLAYED_MS },
+    {
+      ...createLongSpec('W'.repeat(TEAM_NAME_MAX_LENGTH), 198),
+      shootOutResults,
+      elapsedMs: MAX_DISPLAYED_MS,
+    },
     createLongSpec(longestName, 13),
     createLongSpec('横浜ジュニアフットボールクラブ', 4),
     createLongSpec('نادي الشباب للناشئين', 3),
     createLongSpec('🦁🐯 Wildcats 🏆', 0),
   ];
-  const lastKickOff = getKickOff(previousSaturday(nowMs));
   return [
     buildLiveMatch('match-live', createLongSpec(longestName, 21), LONG_SQUAD, nowMs),
-    ...specs.map((spec, index) =>
-      buildMatch(`match-${index + 1}`, spec, LONG_SQUAD, subWeeks(lastKickOff, index), index),
-    ),
+    ...buildWeeklyMatches(specs, LONG_SQUAD, nowMs),
   ];
 }
 
@@ -150,7 +159,7 @@ export function createLongMatches(nowMs: number): Match[] {
 export function createLargeMatches(nowMs: number): Match[] {
   const matches = [buildLiveMatch('match-live', LIVE_SPEC, SEASON_SQUAD, nowMs)];
   for (let index = 1; index < LARGE_MATCH_COUNT; index += 1) {
-    const spec = SEASON_SPECS[index % SEASON_SPECS.length] ?? LIVE_SPEC;
+    const spec = getElement(SEASON_SPECS, index % SEASON_SPECS.length);
     const kickOff = getKickOff(subDays(nowMs, index));
     matches.push(buildMatch(`match-${index}`, spec, SEASON_SQUAD, kickOff, index));
   }

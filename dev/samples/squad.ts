@@ -3,7 +3,7 @@ import { MAX_PLAYER_COUNT, type Squad } from '../../src/domain/squad/schema';
 
 const UPDATED_AT = '2026-09-01T17:00:00.000Z';
 
-/** The first seven players are the usual starters. */
+/** The first player is the goalkeeper. */
 export const SEASON_SQUAD: Squad = {
   teamName: 'Lions',
   players: [

@@ -21,7 +21,7 @@ import { replaceSteps } from '../../src/domain/board/steps';
 import { createNextStep } from '../../src/domain/playback/createNextStep';
 import { getElement } from '../../src/domain/shared/getElement';
 import type { Squad } from '../../src/domain/squad/schema';
-import type { Tactic } from '../../src/domain/tactic/schema';
+import { TACTIC_NAME_MAX_LENGTH, type Tactic } from '../../src/domain/tactic/schema';
 import { createTactic, type TacticContent } from '../../src/domain/tactic/tactic';
 import { LONG_SQUAD, SEASON_SQUAD } from './squad';
 
@@ -57,7 +57,7 @@ function assignPlayers(tokens: Token[], { players }: Squad): Token[] {
   });
 }
 
-/** Each element of laterStrokes is drawn on the step that follows from the one before it. */
+/** Adds one step per element of laterStrokes, with the positions that the previous step leads to. */
 function createContent(
   name: string,
   overrides: Partial<Board & Pick<Tactic, 'orientation'>>,
@@ -164,8 +164,8 @@ export function createSeasonTactics(nowMs: number): Tactic[] {
   );
 }
 
-/** The most tokens, the widest labels and names, and every kind of item and line. */
-function createCrowdedContent(): TacticContent {
+/** Has the widest labels and names, the longest note, and each line type in each width. */
+function createMaxTokenContent(): TacticContent {
   const labels = ['WWW', '守門員', '⚽', 'GK', 'CDM'];
   const tokens = Array.from({ length: MAX_TOKEN_COUNT }, (_, index): Token => ({
     id: `token-${index}`,
@@ -188,11 +188,11 @@ function createCrowdedContent(): TacticContent {
     createNote('Stay compact, then break wide with pace!', [96, 14]),
     createNote('Go', [102, 65]),
   ];
-  return createContent('W'.repeat(40), { tokens, strokes, items });
+  return createContent('W'.repeat(TACTIC_NAME_MAX_LENGTH), { tokens, strokes, items });
 }
 
-/** The most steps: the ball is passed around a circle of players. */
-function createLongestContent(): TacticContent {
+/** The ball is passed around a circle of players. */
+function createMaxStepContent(): TacticContent {
   const positions = Array.from({ length: 7 }, (_, index): Coordinates => {
     const angle = (2 * Math.PI * index) / 7;
     return [52.5 + 26 * Math.cos(angle), 34 + 26 * Math.sin(angle)];
@@ -219,9 +219,9 @@ function createLongestContent(): TacticContent {
 export function createLongTactics(nowMs: number): Tactic[] {
   const renamedContents = SEASON_CONTENTS.map(content => ({
     ...content,
-    name: `${content.name} against Wolverhampton Wanderers`.slice(0, 40).trim(),
+    name: `${content.name} against Wolverhampton Wanderers`.slice(0, TACTIC_NAME_MAX_LENGTH).trim(),
   }));
-  return [createCrowdedContent(), createLongestContent(), ...renamedContents].map(
+  return [createMaxTokenContent(), createMaxStepContent(), ...renamedContents].map(
     (content, index) =>
       createTactic(content, `tactic-${index + 1}`, nowMs - (1 + index * 100) * HOUR_MS),
   );
