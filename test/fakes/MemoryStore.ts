@@ -1,11 +1,15 @@
 import type { Store } from '../../src/services/types';
 
 export class MemoryStore implements Store {
-  readonly entries = new Map<string, string>();
+  readonly entries: Map<string, string>;
   /** The argument of each set call that succeeded. */
   readonly writtenBatches: Record<string, string>[] = [];
   isReadFailing = false;
   isWriteFailing = false;
+
+  constructor(initialEntries: Record<string, string> = {}) {
+    this.entries = new Map(Object.entries(initialEntries));
+  }
 
   async listKeys() {
     this.assertAvailable('listKeys', this.isReadFailing);
@@ -43,9 +47,7 @@ export class MemoryStore implements Store {
 
   /** Returns a store with the same entries, which writes to this store do not reach. */
   clone() {
-    const store = new MemoryStore();
-    this.entries.forEach((text, key) => store.entries.set(key, text));
-    return store;
+    return new MemoryStore(Object.fromEntries(this.entries));
   }
 
   private assertAvailable(methodName: string, isFailing: boolean) {

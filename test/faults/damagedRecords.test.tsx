@@ -49,6 +49,6 @@ describe.each(STORED_KEYS)('if the record %s', key => {
   it('is damaged, shows the notice on Home', async () => {
     await renderApp(createFakeServices(createDamagedStore(key, () => '{').store));
 
-    expect(screen.getByText(/^1 saved item was damaged and set aside/)).toBeTruthy();
+    expect(screen.getByText(/^1 saved item was damaged and set aside/)).toBeOnTheScreen();
   });
 });

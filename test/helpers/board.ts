@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { StyleSheet } from 'react-native';
-import type { RecordSet } from '../fixtures/storeEntries';
+import type { RecordSet } from '../../dev/samples/storeEntries';
 import { advanceTime, launchApp, pressControl, pressTestId, resizeWindow } from './launchApp';
 
 /** Fractions of the pitch: x from the home goal, y from the home team's left touchline. */

@@ -25,11 +25,7 @@ function createDimensions(width: number, height: number) {
 }
 
 export function createStoreWithRecords(records: RecordSet) {
-  const store = new MemoryStore();
-  Object.entries(createStoreEntries(records)).forEach(([key, text]) =>
-    store.entries.set(key, text),
-  );
-  return store;
+  return new MemoryStore(createStoreEntries(records));
 }
 
 /** Runs timers and promises for durationMs. With 0 it only settles pending promises. */

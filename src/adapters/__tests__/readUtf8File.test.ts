@@ -26,8 +26,8 @@ describe.each(DEVICES)('readUtf8File on $name', device => {
 
   it.each([1, 2, 3])(
     'decodes a code point that a chunk boundary splits after byte %i',
-    async count => {
-      const prefixLength = CHUNK_SIZE_BYTES - count;
+    async byteCount => {
+      const prefixLength = CHUNK_SIZE_BYTES - byteCount;
 
       const { result } = await readText(device, `${'a'.repeat(prefixLength)}🦁é`);
 

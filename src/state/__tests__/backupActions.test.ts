@@ -17,10 +17,8 @@ const OLDER = '2027-01-01T00:00:00.000Z';
 const NEWER = '2027-01-03T00:00:00.000Z';
 const BOARD = extractBoard(createTacticFixture());
 
-async function launchDevice(records: RecordSet = {}) {
-  const store = new MemoryStore();
-  await store.set(createStoreEntries(records));
-  return launchStores(store);
+function launchDevice(records: RecordSet = {}) {
+  return launchStores(new MemoryStore(createStoreEntries(records)));
 }
 
 /** Restores backup on a device that holds records, and returns its Store. */
@@ -38,11 +36,11 @@ describe('before the history is loaded', () => {
   const services = createFakeServices();
   const backupActions = createBackupActions(createAppStores(services), services);
 
-  it('refuses to back up', async () => {
+  it('rejects createBackupFile', async () => {
     await expect(backupActions.createBackupFile()).rejects.toThrow('isHistoryLoaded');
   });
 
-  it('refuses to restore', async () => {
+  it('rejects restoreBackup', async () => {
     await expect(backupActions.restoreBackup(createBackupFixture())).rejects.toThrow(
       'isHistoryLoaded',
     );
@@ -193,7 +191,7 @@ describe('restoreBackup', () => {
   it('writes each record once, in batches of 50', async () => {
     const store = await restoreOnDevice({}, { tactics: createTactics(120) });
 
-    const batchSizes = store.writtenBatches.slice(1).map(batch => Object.keys(batch).length);
+    const batchSizes = store.writtenBatches.map(batch => Object.keys(batch).length);
     expect(batchSizes).toEqual([50, 50, 20]);
   });
 });

@@ -1,5 +1,6 @@
 import { createStoreEntries, type RecordSet } from '../../../dev/samples/storeEntries';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
+import { MemoryStore } from '../../../test/fakes/MemoryStore';
 import {
   createMatchFixture,
   createTacticFixture,
@@ -8,11 +9,8 @@ import {
 import { createAppStores } from '../appStores';
 
 function createStores(records: RecordSet, rawEntries: Record<string, string> = {}) {
-  const services = createFakeServices();
-  Object.entries({ ...createStoreEntries(records), ...rawEntries }).forEach(([key, text]) =>
-    services.store.entries.set(key, text),
-  );
-  return { store: services.store, ...createAppStores(services) };
+  const store = new MemoryStore({ ...createStoreEntries(records), ...rawEntries });
+  return { store, ...createAppStores(createFakeServices(store)) };
 }
 
 async function loadStores(records: RecordSet, rawEntries: Record<string, string> = {}) {

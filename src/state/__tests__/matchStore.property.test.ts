@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import * as v from 'valibot';
 import { createFakeServices } from '../../../test/fakes/createFakeServices';
-import { MemoryStore } from '../../../test/fakes/MemoryStore';
 import {
   finishMatch,
   getElapsedMs,
@@ -22,7 +21,7 @@ import type { MatchUpdate } from '../matchStore';
 
 /** Drives the stores of one device through edits, clock changes and relaunches. */
 class Device {
-  readonly services = createFakeServices(new MemoryStore());
+  readonly services = createFakeServices();
   readonly createId = this.services.idGenerator.createId;
   stores!: AppStores;
 

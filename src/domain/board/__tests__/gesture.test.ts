@@ -28,23 +28,23 @@ function getResult(mode, offsets, step = STEP, projection = PROJECTION) {
 
 // prettier-ignore
 describe('Move', () => {
-  it('keeps the grab offset', () => {
+  it('keeps the offset between the touch and the token', () => {
     const { position } = getResult('move', [[21, 0], [126, 34]]);
 
     expect(position).toEqual({ x: expect.closeTo(0.7), y: expect.closeTo(0.6) });
   });
 
-  it('takes no token that is more than 22 points away', () => {
+  it('selects no token that is more than 22 points away', () => {
     expect(getResult('move', [[23, 0], [100, 0]])).toBeNull();
   });
 
-  it('takes the nearer of two tokens', () => {
+  it('selects the nearer of two tokens', () => {
     const step = { ...STEP, tokens: [TOKEN, createTokenFixture({ id: 'near', ...createPoint(20, 0) })] };
 
     expect(getResult('move', [[12, 0], [100, 0]], step).piece.id).toBe('near');
   });
 
-  it('takes no token that the pitch view hides', () => {
+  it('selects no token that the pitch view hides', () => {
     const step = { ...STEP, tokens: [createTokenFixture(createPoint(10, 0))] };
     const projection = { ...PROJECTION, pitchView: 'own-half' };
 
@@ -55,15 +55,15 @@ describe('Move', () => {
     expect(performGesture('move', [[0, 0], [0, 900]]).position.y).toBe(1 - 2.7 / 68);
   });
 
-  it('is a tap if the finger barely moves', () => {
+  it('is a tap after about 2 points of movement', () => {
     expect(getResult('move', [[0, 0], [2, 1]]).type).toBe('tap');
   });
 
-  it('is a long press after less than 8 points of travel', () => {
+  it('is a long press after less than 8 points of movement', () => {
     expect(getLongPressResult(performGesture('move', [[0, 0], [7, 0]])).type).toBe('long-press');
   });
 
-  it('is not a long press if the finger returns to its origin', () => {
+  it('is not a long press if the touch returns to its origin', () => {
     expect(getLongPressResult(performGesture('move', [[0, 0], [9, 0], [0, 0]]))).toBeNull();
   });
 
@@ -109,19 +109,19 @@ describe('Draw and Arrow', () => {
 
 // prettier-ignore
 describe('Erase', () => {
-  it('takes a stroke within 16 points', () => {
+  it('selects a stroke within 16 points', () => {
     expect(getResult('erase', [[0, 85]]).target).toEqual({ kind: 'stroke', id: 'stroke-1' });
   });
 
-  it('takes no stroke beyond 16 points', () => {
+  it('selects no stroke beyond 16 points', () => {
     expect(getResult('erase', [[0, 83]]).target).toBeNull();
   });
 
-  it('takes no token', () => {
+  it('selects no token', () => {
     expect(getResult('erase', [[0, 0]]).target).toBeNull();
   });
 
-  it('takes nothing if the finger slides away', () => {
+  it('selects nothing if the touch moves 40 points', () => {
     expect(getResult('erase', [[0, 100], [0, 140]]).target).toBeNull();
   });
 
@@ -137,7 +137,7 @@ describe('Erase', () => {
     expect(getResult('erase', [[0, 95]], step).target.kind).toBe('stroke');
   });
 
-  it('takes a zone by its interior', () => {
+  it('selects a zone by its interior', () => {
     expect(getResult('erase', [[0, 0]], { ...STEP, items: [ZONE] }).target.item).toBe(ZONE);
   });
 });

@@ -6,7 +6,7 @@ function roundPoint({ x, y }) {
   return { x: Math.round(x), y: Math.round(y) };
 }
 
-it('fits the pitch and its surround to the tighter side of the box', () => {
+it('fits the pitch and its surround to the limiting dimension of the box', () => {
   const { width, height } = createProjection({ width: 744, height: 5_000 }, 'portrait');
 
   expect([Math.round(width), Math.round(height)]).toEqual([744, 1114]);

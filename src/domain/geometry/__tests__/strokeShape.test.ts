@@ -13,7 +13,7 @@ function createShape(overrides, tokenAtTip?) {
   return createStrokeShape(createStrokeFixture({ points, ...overrides }), tokenAtTip);
 }
 
-function getPathYs(path) {
+function listYCoordinates(path) {
   return [...path.matchAll(/[ML][-\d.]+ ([-\d.]+)/g)].map(match => Number(match[1]));
 }
 
@@ -42,13 +42,13 @@ it.each([
 });
 
 it('draws a dribble as a wave to both sides of the line', () => {
-  const pathYs = getPathYs(createShape({ lineType: 'dribble' }).linePath);
+  const yCoordinates = listYCoordinates(createShape({ lineType: 'dribble' }).linePath);
 
-  expect([Math.min(...pathYs), Math.max(...pathYs)]).toEqual([33.23, 34.77]);
+  expect([Math.min(...yCoordinates), Math.max(...yCoordinates)]).toEqual([33.23, 34.77]);
 });
 
 it('draws a shot as two parallel lines', () => {
-  expect(new Set(getPathYs(createShape({ lineType: 'shot' }).linePath))).toEqual(
+  expect(new Set(listYCoordinates(createShape({ lineType: 'shot' }).linePath))).toEqual(
     new Set([34.51, 33.49]),
   );
 });

@@ -12,7 +12,7 @@ const finishedMatch = createMatchFixture({
 });
 
 describe('createResultCard', () => {
-  it('holds the score, scorers and half-time score of a finished match', () => {
+  it('contains the score, scorers and half-time score of a finished match', () => {
     expect(createResultCard(finishedMatch, 0)).toMatchObject({
       heading: 'Full time',
       home: { name: 'Lions', score: 1, scorers: ['Ruby 12′'] },
@@ -21,7 +21,7 @@ describe('createResultCard', () => {
     });
   });
 
-  it('heads a live match with its clock', () => {
+  it('has the clock in the heading of a live match', () => {
     const match = createMatchFixture({ status: 'live', elapsedMs: 60_000, runningSince: 100_000 });
 
     expect(createResultCard(match, 124_000).heading).toBe('Latest · 01:24');

@@ -13,7 +13,7 @@ it.each([
   ['newer', OLDER, NEWER],
 ])(
   'keeps the changed settings of both records if the backup is %s',
-  (_, deviceTime, backupTime) => {
+  (_age, deviceTime, backupTime) => {
     const settings = mergeSettings(
       createSettings(deviceTime, { appearance: 'dark' }),
       createSettings(backupTime, { halfLengthMinutes: 25 }),

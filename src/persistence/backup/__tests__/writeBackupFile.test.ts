@@ -55,7 +55,7 @@ it('stops at the next batch once signal is aborted', async () => {
   await expect(write).rejects.toMatchObject({ code: 'cancelled' });
 });
 
-it('refuses to write a file that would be too large to restore', async () => {
+it('rejects a backup that exceeds 100 MB', async () => {
   const tactics = Array(101).fill(createTacticFixture({ name: 'x'.repeat(1_000_000) }));
 
   await expect(writeText(createBackupFixture({ tactics }))).rejects.toMatchObject({
