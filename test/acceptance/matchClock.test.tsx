@@ -1,4 +1,5 @@
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createLineupFixture } from '../fixtures/lineup';
 import {
   advanceTime,
@@ -136,6 +137,15 @@ describe('halves', () => {
     await pressControl('Start 2nd half');
 
     expect(screen.getByText('Live · 46′')).toBeOnTheScreen();
+  });
+
+  it('shortens the label of "Start 2nd half" for large text on a small phone', async () => {
+    await resumeMatch({ elapsedMs: 2_726_000 });
+    const window = { width: 320, height: 568, scale: 2, fontScale: 2 };
+
+    await act(async () => Dimensions.set({ window, screen: window }));
+
+    expect(screen.getByLabelText('2nd half')).toBeOnTheScreen();
   });
 
   it('continues added time with "Play on"', async () => {

@@ -1,11 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { FormScrollView, Screen, sizes, spacing, useWindowLayout } from '../../design-system';
 
 interface ActionScreenProps {
   header: ReactNode;
   /** Buttons that stay visible while children scroll. */
   actions: ReactNode;
+  /** Shown before children, or above actions if those are beside the content. */
+  intro?: ReactNode;
   isScrollEnabled?: boolean;
   children: ReactNode;
 }
@@ -20,6 +22,7 @@ export function useHasSideActions(): boolean {
 export function ActionScreen({
   header,
   actions,
+  intro,
   isScrollEnabled = true,
   children,
 }: ActionScreenProps): ReactElement {
@@ -35,10 +38,16 @@ export function ActionScreen({
         style={styles.scrollView}
         contentContainerStyle={styles.content}
       >
+        {!hasSideActions && intro}
         {children}
       </FormScrollView>
       {actions ? (
-        <View style={[styles.actions, hasSideActions && styles.sideActions]}>{actions}</View>
+        <View style={[styles.actions, hasSideActions && styles.sideActions]}>
+          {hasSideActions && intro ? (
+            <ScrollView style={styles.scrollView}>{intro}</ScrollView>
+          ) : null}
+          {actions}
+        </View>
       ) : null}
     </Screen>
   );
@@ -50,5 +59,5 @@ const styles = StyleSheet.create({
   scrollView: { flex: 1 },
   content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
   actions: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
-  sideActions: { width: 250, justifyContent: 'flex-end', paddingLeft: 0 },
+  sideActions: { width: 276, justifyContent: 'flex-end', paddingTop: spacing.lg, paddingLeft: 0 },
 });

@@ -1,6 +1,13 @@
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
-import { Button, SaveButton, Sheet, spacing, TextField } from '../../design-system';
+import {
+  Button,
+  SaveButton,
+  Sheet,
+  spacing,
+  TextField,
+  useWindowLayout,
+} from '../../design-system';
 import {
   parsePlayerForm,
   type PlayerDetails,
@@ -35,6 +42,9 @@ export function PlayerSheet({
   onClose,
 }: PlayerSheetProps): ReactElement {
   const hasFieldRow = !useHasLargeText();
+  const { fontScale, isNarrow } = useWindowLayout();
+  // At the medium size, Save would wrap beside "Add another".
+  const buttonSize = isNarrow && fontScale > 1 ? 'small' : 'medium';
   const savedFields = initialFields ?? EMPTY_FIELDS;
   const [fields, setFields] = useState(savedFields);
   const nameInput = useRef<TextInput>(null);
@@ -63,16 +73,29 @@ export function PlayerSheet({
       onClose={onClose}
       footer={
         <>
-          {onRemove && <Button label="Remove" variant="secondaryDestructive" onPress={onRemove} />}
+          {onRemove && (
+            <Button
+              label="Remove"
+              variant="secondaryDestructive"
+              size={buttonSize}
+              onPress={onRemove}
+            />
+          )}
           {onSaveAndContinue && (
             <Button
               label="Add another"
               variant="secondary"
+              size={buttonSize}
               isDisabled={details === null}
               onPress={saveAndContinue}
             />
           )}
-          <SaveButton isDisabled={details === null} style={styles.fill} onPress={savePlayer} />
+          <SaveButton
+            size={buttonSize}
+            isDisabled={details === null}
+            style={styles.fill}
+            onPress={savePlayer}
+          />
         </>
       }
     >

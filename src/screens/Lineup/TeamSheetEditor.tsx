@@ -116,20 +116,22 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
       />
     </>
   );
+  const sideField = (
+    <Field label="Your side">
+      <SegmentedControl
+        label="Your side"
+        segments={TEAMS.map(side => ({
+          value: side,
+          label: getTeamName(match, side),
+          testID: `lineup-side-${side}`,
+        }))}
+        value={team}
+        onChange={teamSheet.setTeam}
+      />
+    </Field>
+  );
   return (
-    <ActionScreen header={<LineupHeader match={match} />} actions={actions}>
-      <Field label="Your side">
-        <SegmentedControl
-          label="Your side"
-          segments={TEAMS.map(side => ({
-            value: side,
-            label: getTeamName(match, side),
-            testID: `lineup-side-${side}`,
-          }))}
-          value={team}
-          onChange={teamSheet.setTeam}
-        />
-      </Field>
+    <ActionScreen header={<LineupHeader match={match} />} intro={sideField} actions={actions}>
       <View style={styles.section}>
         <View style={styles.columnLabels}>
           <SectionLabel>{`Here · ${presentCount}`}</SectionLabel>
@@ -163,6 +165,6 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
 
 const styles = StyleSheet.create({
   shortcut: { alignSelf: 'center' },
-  section: { gap: spacing.sm, marginTop: spacing.xs },
+  section: { gap: spacing.sm },
   columnLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
 });

@@ -7,6 +7,7 @@ import {
   sizes,
   spacing,
   useConfirmation,
+  useWindowLayout,
 } from '../../design-system';
 import {
   getOfferedPeriod,
@@ -27,6 +28,7 @@ const LARGE_BUTTON_MIN_HEIGHT = 60;
 export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactElement {
   const styles = useStyles();
   const requestConfirmation = useConfirmation();
+  const { fontScale, isTablet } = useWindowLayout();
   const { match, editMatch } = useCurrentMatch();
   const isLive = match.status === 'live';
   const canReset = isLive || match.elapsedMs > 0;
@@ -47,6 +49,8 @@ export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactEleme
   }
 
   if (offeredPeriod !== null) {
+    // A second line would push the row below the window.
+    const hasShortLabel = fontScale > 1 && !isLarge;
     return (
       <View style={rowStyle}>
         <IconButton
@@ -64,8 +68,8 @@ export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactEleme
           onPress={() => editMatch(startMatch)}
         />
         <Button
-          label="Start 2nd half"
-          size="small"
+          label={hasShortLabel ? '2nd half' : 'Start 2nd half'}
+          size={isTablet ? 'large' : 'small'}
           style={styles.offeredButton}
           onPress={() => editMatch((current, nowMs) => startPeriod(current, offeredPeriod, nowMs))}
         />

@@ -12,7 +12,7 @@ const CLOCK_FIELD_WIDTH = 72;
 const DATE_FIELD_WIDTH = 156;
 
 export function MatchFields({ form }: { form: MatchForm }): ReactElement {
-  const { fontScale } = useWindowLayout();
+  const { fontScale, isTablet } = useWindowLayout();
   const notes = form.inputs.notes ?? form.editedMatch.notes;
   // The date wraps onto its own line when the row is narrow or the text is large.
   const clockStyle = [styles.growingField, { flexBasis: CLOCK_FIELD_WIDTH * fontScale }];
@@ -35,6 +35,7 @@ export function MatchFields({ form }: { form: MatchForm }): ReactElement {
         value={notes}
         error={form.errors.notes}
         multiline
+        inputStyle={isTablet && styles.tabletNotes}
         onChangeText={text => form.setInput('notes', text)}
       />
     </>
@@ -43,5 +44,6 @@ export function MatchFields({ form }: { form: MatchForm }): ReactElement {
 
 const styles = StyleSheet.create({
   timeRow: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.md },
+  tabletNotes: { minHeight: 280 },
   growingField: { flexGrow: 1, flexShrink: 1 },
 });

@@ -32,7 +32,7 @@ export function PlayerStatsRow({
       role="group"
       aria-label={describeStats(stats)}
       testID="season-player-row"
-      style={[styles.row, !layout.isStacked && styles.inlineRow]}
+      style={[styles.row, layout.isStacked ? styles.stackedRow : styles.inlineRow]}
     >
       <View style={[styles.player, !layout.isStacked && styles.fill]}>
         <ShirtNumber number={stats.player.number} size={26} />
@@ -71,6 +71,7 @@ export function PlayerStatsRow({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.touchTarget, paddingVertical: spacing.xs },
+  stackedRow: { gap: spacing.xs, paddingVertical: spacing.sm },
   inlineRow: { flexDirection: 'row', alignItems: 'center' },
   player: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingLeft: spacing.md },
   fill: { flex: 1 },

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHasSideActions } from '../../components/squad/ActionScreen';
 import { Text, TextField, useIsKeyboardVisible, useWindowLayout } from '../../design-system';
 import { LIST_TOO_LONG_ERROR, MAX_LIST_LENGTH } from '../../domain/squad/paste/parseSquadList';
 
@@ -13,13 +14,24 @@ interface ListInputProps {
   onError(error: string): void;
 }
 
+export function PasteInstructions(): ReactElement {
+  return (
+    <Text color="textSubdued">
+      Copy your players from a message or a spreadsheet, then touch and hold the box to paste.
+      Numbers are optional, and you check the list before anything is saved.
+    </Text>
+  );
+}
+
 /** The field that a list is pasted into. It refuses an oversized paste and keeps its text. */
 export function ListInput({ text, error, onChangeText, onError }: ListInputProps): ReactElement {
-  const { height: windowHeight } = useWindowLayout();
+  const { height: windowHeight, isTablet } = useWindowLayout();
+  const hasSideActions = useHasSideActions();
   const isKeyboardVisible = useIsKeyboardVisible();
   const [refusalCount, setRefusalCount] = useState(0);
   // A long list scrolls inside the field, so that the error beneath it stays in view.
-  const height = Math.max(MIN_INPUT_HEIGHT, windowHeight * (isKeyboardVisible ? 0.2 : 0.4));
+  const heightRatio = isTablet || hasSideActions ? 0.55 : 0.4;
+  const height = Math.max(MIN_INPUT_HEIGHT, windowHeight * (isKeyboardVisible ? 0.2 : heightRatio));
 
   function changeText(nextText: string): void {
     if (nextText.length > MAX_LIST_LENGTH) {
@@ -46,10 +58,7 @@ export function ListInput({ text, error, onChangeText, onError }: ListInputProps
         inputStyle={[styles.input, { height }]}
         onChangeText={changeText}
       />
-      <Text color="textSubdued">
-        Copy your players from a message or a spreadsheet, then touch and hold the box to paste.
-        Numbers are optional, and you check the list before anything is saved.
-      </Text>
+      {!hasSideActions && <PasteInstructions />}
     </>
   );
 }

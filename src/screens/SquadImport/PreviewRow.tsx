@@ -1,7 +1,15 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { ShirtNumber } from '../../components/squad/ShirtNumber';
-import { CheckMark, createThemedStyles, Icon, spacing, Text, Touchable } from '../../design-system';
+import {
+  CheckMark,
+  createThemedStyles,
+  Icon,
+  spacing,
+  Text,
+  Touchable,
+  useWindowLayout,
+} from '../../design-system';
 import { SHIRT_NUMBER_RANGE } from '../../domain/shared/schema';
 import type { RowReview } from '../../domain/squad/paste/reviewImport';
 import { parseOptionalInteger } from '../../domain/text/fields';
@@ -33,6 +41,7 @@ function describeReview(review: RowReview): string | null {
 
 export function PreviewRow({ review, onToggle, onEdit }: PreviewRowProps): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useWindowLayout();
   const { row } = review;
   const number = parseOptionalInteger(row.number, SHIRT_NUMBER_RANGE);
   const rowText = `${row.number} ${row.name}`.trim();
@@ -52,7 +61,7 @@ export function PreviewRow({ review, onToggle, onEdit }: PreviewRowProps): React
       </Touchable>
       <Touchable
         aria-label={[`Edit ${rowText}`, description].filter(Boolean).join('. ')}
-        style={styles.content}
+        style={[styles.content, isTablet && styles.tabletContent]}
         onPress={onEdit}
       >
         <ShirtNumber number={number.value} />
@@ -93,5 +102,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingVertical: spacing.sm,
     paddingRight: spacing.md,
   },
+  tabletContent: { paddingVertical: spacing.lg },
   texts: { flex: 1 },
 }));

@@ -1,7 +1,7 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
-import { ActionScreen } from '../../components/squad/ActionScreen';
+import { ActionScreen, useHasSideActions } from '../../components/squad/ActionScreen';
 import {
   Button,
   DISCARD_CHANGES_REQUEST,
@@ -25,7 +25,7 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppStores } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { ImportPreview } from './ImportPreview';
-import { ListInput } from './ListInput';
+import { ListInput, PasteInstructions } from './ListInput';
 
 type Step = 'input' | 'preview' | 'saved';
 
@@ -41,6 +41,7 @@ function getSaveLabel(reviews: RowReview[]): string {
 export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): ReactElement {
   const { idGenerator } = useServices();
   const requestConfirmation = useConfirmation();
+  const hasSideActions = useHasSideActions();
   const { matchStore, squadStore } = useAppStores();
   // A snapshot, so that the preview does not change while the screen closes after saving.
   const [players] = useState(() => squadStore.getState().record.players);
@@ -99,7 +100,12 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
   if (step === 'input' || rows === null) {
     const previewButton = <Button label="Preview" isDisabled={!hasText} onPress={showPreview} />;
     return (
-      <ActionScreen key="input" header={header} actions={previewButton}>
+      <ActionScreen
+        key="input"
+        header={header}
+        intro={hasSideActions && <PasteInstructions />}
+        actions={previewButton}
+      >
         <ListInput text={text} error={error} onChangeText={changeText} onError={setError} />
       </ActionScreen>
     );
