@@ -24,6 +24,7 @@ import {
   receiveDownload,
   tapControl,
   tapTestId,
+  waitForDoubleTapGuard,
   type ViewportPoint,
 } from './helpers/touch';
 
@@ -45,6 +46,7 @@ async function startCountingTouches(page: Page) {
 
 /** Returns a function that sends one touch event and waits until the page has drawn it. */
 async function createTouchDispatcher(page: Page) {
+  await waitForDoubleTapGuard(page);
   const session = await page.context().newCDPSession(page);
   return async (type, ...touchPoints: (ViewportPoint & { id?: number })[]) => {
     await session.send('Input.dispatchTouchEvent', { type, touchPoints });

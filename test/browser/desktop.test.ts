@@ -26,7 +26,9 @@ it('gives the app a landscape phone window after Rotate', async () => {
 it('keeps Delete revealed after a swipe with the mouse', async () => {
   const { page, app } = await openDesktopPreview();
   await app.getByTestId('open-history').click();
-  const { x, y } = await getCenter(app.getByTestId('tactic-row').first());
+  const row = app.getByTestId('tactic-row').first();
+  await row.hover();
+  const { x, y } = await getCenter(row);
 
   await page.mouse.move(x + 60, y);
   await page.mouse.down();

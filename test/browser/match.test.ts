@@ -2,7 +2,14 @@ import type { Locator } from 'playwright-core';
 import { DEVICES, type Device } from './helpers/browser';
 import { correctClock } from './helpers/matchDay';
 import { openApp, relaunchApp } from './helpers/openApp';
-import { getBox, getByTestId, getControl, tapControl, tapTestId } from './helpers/touch';
+import {
+  getBox,
+  getByTestId,
+  getControl,
+  tapControl,
+  tapTestId,
+  waitForDoubleTapGuard,
+} from './helpers/touch';
 
 const SMALLEST_LANDSCAPE: Device = {
   width: 568,
@@ -68,6 +75,7 @@ it('does not add a goal on a tap at the lower edge of a team name', async () => 
   const page = await openApp();
   await tapTestId(page, 'open-match-day');
   const { x, y, width, height } = await getBox(getByTestId(page, 'home-name-input'));
+  await waitForDoubleTapGuard(page);
 
   await page.touchscreen.tap(x + width / 2, y + height - 2);
 

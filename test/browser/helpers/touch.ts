@@ -31,12 +31,19 @@ export function getByText(page: Page, text: string | RegExp): Locator {
   return filterReachable(page.getByText(text, { exact: true }));
 }
 
-export function tapTestId(page: Page, testID: string): Promise<void> {
-  return getByTestId(page, testID).first().tap();
+/** Waits until the app accepts touches again after a change of screen, sheet or dialog. */
+export async function waitForDoubleTapGuard(page: Page): Promise<void> {
+  await page.waitForFunction(() => !document.querySelector('[data-testid="double-tap-guard"]'));
 }
 
-export function tapControl(page: Page, name: string | RegExp): Promise<void> {
-  return getControl(page, name).first().tap();
+export async function tapTestId(page: Page, testID: string): Promise<void> {
+  await waitForDoubleTapGuard(page);
+  await getByTestId(page, testID).first().tap();
+}
+
+export async function tapControl(page: Page, name: string | RegExp): Promise<void> {
+  await waitForDoubleTapGuard(page);
+  await getControl(page, name).first().tap();
 }
 
 export async function getBox(
@@ -72,6 +79,7 @@ export async function performGesture(
   points: ViewportPoint[],
   holdMs = RELEASE_DELAY_MS,
 ): Promise<void> {
+  await waitForDoubleTapGuard(page);
   const session = await page.context().newCDPSession(page);
   for (const [index, point] of points.entries()) {
     await session.send('Input.dispatchTouchEvent', {
