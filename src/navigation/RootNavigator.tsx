@@ -1,7 +1,12 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  type NavigationState,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactElement } from 'react';
-import { OverlayHost, useReducedMotion, useTheme } from '../design-system';
+import type { ReactElement, ReactNode } from 'react';
+import { DoubleTapGuard, OverlayHost, useReducedMotion, useTheme } from '../design-system';
 import { BoardScreen } from '../screens/Board/BoardScreen';
 import { HistoryScreen } from '../screens/History/HistoryScreen';
 import { HomeScreen } from '../screens/Home/HomeScreen';
@@ -20,6 +25,21 @@ const Stack = createNativeStackNavigator<RouteParams>();
 /** A swipe back would cancel a stroke that starts at the left edge. */
 const NO_SWIPE_BACK = { gestureEnabled: false };
 
+interface NavigatorLayoutProps {
+  state: NavigationState;
+  children: ReactNode;
+}
+
+/** The guard is above the stack, so that it covers both screens of a transition. */
+function renderNavigatorLayout({ state, children }: NavigatorLayoutProps): ReactElement {
+  return (
+    <>
+      {children}
+      <DoubleTapGuard key={state.routes[state.index]?.key} />
+    </>
+  );
+}
+
 function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
   return <OverlayHost>{children}</OverlayHost>;
 }
@@ -33,6 +53,7 @@ export function RootNavigator(): ReactElement {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <Stack.Navigator
+        layout={renderNavigatorLayout}
         screenLayout={renderScreenLayout}
         screenOptions={{
           headerShown: false,

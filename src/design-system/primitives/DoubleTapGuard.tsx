@@ -5,7 +5,8 @@ const DOUBLE_TAP_INTERVAL_MS = 250;
 
 /**
  * Covers its parent briefly after mounting, so that the second tap of a double tap cannot press a
- * control that the first tap made appear. Render it after those controls.
+ * control that the first tap made appear. Render it after those controls. To restart it when they
+ * change, give it a key that identifies them.
  */
 export function DoubleTapGuard(): ReactElement | null {
   const [isActive, setIsActive] = useState(true);
@@ -13,5 +14,7 @@ export function DoubleTapGuard(): ReactElement | null {
     const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
   }, []);
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
+  ) : null;
 }

@@ -32,6 +32,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       return nextOverlays;
     });
   }, []);
+  const topLayerId = Array.from(overlays.keys()).pop() ?? 'content';
 
   return (
     <OverlayContext value={setOverlay}>
@@ -46,9 +47,9 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           aria-hidden={index < overlays.size - 1}
         >
           {content}
-          <DoubleTapGuard />
         </View>
       ))}
+      <DoubleTapGuard key={`above ${topLayerId}`} />
     </OverlayContext>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../design-system';
+import { Button, DoubleTapGuard } from '../../../design-system';
 
 export interface SheetAction {
   label: string;
@@ -20,6 +20,7 @@ export function SheetActions({ secondary, primary }: SheetActionsProps): ReactEl
     <>
       {secondary && <Button {...secondary} variant="secondary" style={!primary && styles.fill} />}
       {primary && <Button {...primary} testID="dialog-confirm" style={styles.fill} />}
+      <DoubleTapGuard key={`${secondary?.label} ${primary?.label}`} />
     </>
   );
 }
