@@ -13,87 +13,102 @@ import {
 } from '../helpers/launchApp';
 
 const CORNER = createTacticFixture();
+const DRAFT_DEBOUNCE_MS = 500;
 
-async function killWithUnsavedToken() {
+async function launchWithStoredDraft() {
   const services = await launchBoard();
   await pressControl('+ Token');
-  await advanceTime(500);
-  const relaunchedServices = await relaunchApp(services);
+  await advanceTime(DRAFT_DEBOUNCE_MS);
+  return services;
+}
+
+async function relaunchWithUnsavedToken() {
+  const relaunchedServices = await relaunchApp(await launchWithStoredDraft());
   await openBoard();
   return relaunchedServices;
 }
 
-it('the draft is offered after a kill', async () => {
-  await killWithUnsavedToken();
+describe('the draft', () => {
+  it('is offered after the process is killed', async () => {
+    await relaunchWithUnsavedToken();
 
-  expect(screen.getByText('Restore unsaved board?')).toBeOnTheScreen();
-});
+    expect(screen.getByText('Restore unsaved board?')).toBeOnTheScreen();
+  });
 
-it('the draft opens on Restore', async () => {
-  await killWithUnsavedToken();
+  it('opens on Restore', async () => {
+    await relaunchWithUnsavedToken();
 
-  await pressControl('Restore');
+    await pressControl('Restore');
 
-  expect(screen.getByTestId('token-home-12')).toBeOnTheScreen();
-});
+    expect(screen.getByTestId('token-home-12')).toBeOnTheScreen();
+  });
 
-it('the draft is removed if the offer is answered with Discard', async () => {
-  const services = await killWithUnsavedToken();
+  it('is removed if the offer is answered with Discard', async () => {
+    const services = await relaunchWithUnsavedToken();
 
-  await pressControl('Discard');
+    await pressControl('Discard');
 
-  expect(await readDraftBoard(services)).toBeUndefined();
-});
+    expect(await readDraftBoard(services)).toBeUndefined();
+  });
 
-it('the draft is kept if the offer is cancelled', async () => {
-  const services = await killWithUnsavedToken();
+  it('is kept if the offer is cancelled', async () => {
+    const services = await relaunchWithUnsavedToken();
 
-  await pressControl('Cancel');
+    await pressControl('Cancel');
 
-  expect((await readDraftBoard(services)).tokens).toHaveLength(12);
-});
+    expect((await readDraftBoard(services)).tokens).toHaveLength(12);
+  });
 
-it('the draft is removed by Save', async () => {
-  const services = await launchBoard();
-  await pressControl('+ Token');
+  it('is removed by Save', async () => {
+    const services = await launchWithStoredDraft();
 
-  await saveBoard('Corner A');
+    await saveBoard('Corner A');
 
-  expect(await readDraftBoard(services)).toBeUndefined();
-});
+    expect(await readDraftBoard(services)).toBeUndefined();
+  });
 
-it('the draft is removed by Discard on leaving', async () => {
-  const services = await launchBoard();
+  it('is not written after a Save within the debounce interval', async () => {
+    const services = await launchBoard();
+    await pressControl('+ Token');
 
-  await pressControls('+ Token', 'Back', 'Discard');
+    await saveBoard('Corner A');
 
-  expect(await readDraftBoard(services)).toBeUndefined();
-});
+    expect(await readDraftBoard(services)).toBeUndefined();
+  });
 
-it('the draft saves to the tactic that it belongs to', async () => {
-  const draft = { tacticId: CORNER.id, board: createBoard('2-3-1') };
-  const { store } = await launchBoard({ tactics: [CORNER], draft });
-  await pressControl('Restore');
+  it('is removed by Discard on leaving', async () => {
+    const services = await launchWithStoredDraft();
 
-  await saveBoard();
+    await pressControls('Back', 'Discard');
 
-  expect(store.readRecords('tactic:')).toMatchObject([{ id: 'tactic-1', teamSize: 7 }]);
-});
+    expect(await readDraftBoard(services)).toBeUndefined();
+  });
 
-it('the draft saves as a new tactic if its own was deleted', async () => {
-  const draft = { tacticId: 'deleted', board: createBoard('2-3-1') };
-  const { store } = await launchBoard({ draft });
-  await pressControl('Restore');
+  it('saves to the tactic that it belongs to', async () => {
+    const draft = { tacticId: CORNER.id, board: createBoard('2-3-1') };
+    const { store } = await launchBoard({ tactics: [CORNER], draft });
+    await pressControl('Restore');
 
-  await saveBoard('Recovered');
+    await saveBoard();
 
-  expect(store.readRecords('tactic:')).toMatchObject([{ name: 'Recovered', teamSize: 7 }]);
-});
+    expect(store.readRecords('tactic:')).toMatchObject([{ id: 'tactic-1', teamSize: 7 }]);
+  });
 
-it('the draft is not offered if it equals the saved tactic', async () => {
-  await launchBoard({ tactics: [CORNER], draft: { tacticId: CORNER.id, board: CORNER } });
+  it('saves as a new tactic if its own was deleted', async () => {
+    const draft = { tacticId: 'deleted', board: createBoard('2-3-1') };
+    const { store } = await launchBoard({ draft });
+    await pressControl('Restore');
 
-  expect(screen.queryByText('Restore unsaved board?')).toBeNull();
+    await saveBoard('Recovered');
+
+    expect(store.readRecords('tactic:')).toMatchObject([{ name: 'Recovered', teamSize: 7 }]);
+  });
+
+  it('is not offered if it equals the saved tactic', async () => {
+    await launchBoard({ tactics: [CORNER], draft: { tacticId: CORNER.id, board: CORNER } });
+
+    expect(screen.queryByText('Restore unsaved board?')).toBeNull();
+  });
 });
 
 describe('while the tactics are loading', () => {

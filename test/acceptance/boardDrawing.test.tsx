@@ -76,7 +76,7 @@ describe('Draw and Arrow', () => {
     expect((await readDraftBoard(services)).strokes[0].points[1]).toEqual({ x: 0.8, y: 0.2 });
   });
 
-  it('drops a stroke that the system interrupts', async () => {
+  it('discards a stroke that the system interrupts', async () => {
     await launchBoard();
     await pressControl('Draw');
     startTouch([0.6, 0.2]);
@@ -87,13 +87,18 @@ describe('Draw and Arrow', () => {
     expect(screen.queryByTestId('stroke')).toBeNull();
   });
 
-  it('draws from the left edge, where the swipe back is disabled', async () => {
+  it('draws a stroke that starts outside the touchline', async () => {
     await launchBoard();
     await pressControl('Draw');
 
     await performGesture([0.6, -0.04], [0.6, 0.5]);
 
     expect(screen.getByTestId('stroke')).toBeOnTheScreen();
+  });
+
+  it('disables the swipe back, which would cancel a stroke from the left edge', async () => {
+    await launchBoard();
+
     expect(screen.UNSAFE_getAllByType('RNSScreen').at(-1).props.gestureEnabled).toBe(false);
   });
 

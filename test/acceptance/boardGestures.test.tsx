@@ -56,7 +56,7 @@ describe('Move', () => {
     expect(screen.getByLabelText('Undo')).toBeDisabled();
   });
 
-  it('drags, and opens no sheet, when the phone is busy for a second', async () => {
+  it('drags, and opens no sheet, when the JavaScript thread is blocked for a second', async () => {
     const services = await launchBoard();
     const setTimeoutSpy = jest.spyOn(globalThis, 'setTimeout');
     startTouch(STRIKER);

@@ -73,7 +73,16 @@ describe('Save', () => {
     expect(getDrawnCentre('token-home-9')).toEqual([186, 121]);
   });
 
-  it('shows no "Saved", and still asks before leaving, if the write fails', async () => {
+  it('shows an error instead of "Saved" if the write fails', async () => {
+    const { store } = await launchBoard();
+    store.isWriteFailing = true;
+
+    await saveBoard('Corner A');
+
+    expect(screen.getByTestId('toast')).toHaveTextContent(/^Couldn’t save/);
+  });
+
+  it('still asks before leaving if the write fails', async () => {
     const { store } = await launchBoard();
     await pressControl('+ Token');
     store.isWriteFailing = true;
@@ -81,7 +90,6 @@ describe('Save', () => {
     await saveBoard('Corner A');
     await pressControl('Back');
 
-    expect(screen.queryByText('Saved')).toBeNull();
     expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
   });
 

@@ -14,12 +14,12 @@ const [firstStep, ...laterSteps] = [20, 40, 60].map(x =>
 );
 const threeStepBoard = createTacticFixture({ ...firstStep, laterSteps });
 
-let timing;
+let timingSpy;
 
 beforeEach(() => {
   jest.useFakeTimers();
   // The native driver of the Jest preset ignores durations.
-  timing = jest.spyOn(Animated, 'timing').mockImplementation((_value, { duration }) => {
+  timingSpy = jest.spyOn(Animated, 'timing').mockImplementation((_value, { duration }) => {
     let timeoutId;
     return {
       start: onEnd => (timeoutId = setTimeout(() => onEnd({ finished: true }), duration)),
@@ -55,7 +55,7 @@ it('animates on the native driver', () => {
 
   act(() => result.current.togglePlaying());
 
-  expect(timing.mock.lastCall[1].useNativeDriver).toBe(true);
+  expect(timingSpy.mock.lastCall[1].useNativeDriver).toBe(true);
 });
 
 it('reaches the next step after 1.6 s', () => {
@@ -114,7 +114,7 @@ it('resumes with the remaining duration', () => {
 
   act(() => result.current.togglePlaying());
 
-  expect(timing.mock.lastCall[1].duration).toBe(1200);
+  expect(timingSpy.mock.lastCall[1].duration).toBe(1200);
 });
 
 it('halves the remaining duration at double speed', () => {
@@ -124,7 +124,7 @@ it('halves the remaining duration at double speed', () => {
 
   act(() => result.current.selectNextSpeed());
 
-  expect(timing.mock.lastCall[1].duration).toBe(600);
+  expect(timingSpy.mock.lastCall[1].duration).toBe(600);
 });
 
 it('stops when a step is selected', () => {

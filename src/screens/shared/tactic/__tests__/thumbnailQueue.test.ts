@@ -106,7 +106,7 @@ it('clears an outdated thumbnail when the capture fails', async () => {
   expect(queue.store.readRecord('tactic:tactic-1').thumbnailUri).toBeNull();
 });
 
-it('gives up after 2 failed captures', async () => {
+it('stops retrying after 2 failed captures', async () => {
   const queue = createQueue([createTacticFixture()]);
   queue.captureThumbnail.mockRejectedValue(new Error('capturePng failed'));
 
