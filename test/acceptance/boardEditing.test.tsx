@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createBoard } from '../../src/domain/board/createBoard';
 import { createSquadFixture, createTokenFixture } from '../fixtures/records';
 import {
@@ -31,6 +32,14 @@ describe('teams and formats', () => {
     await pressControl('Add away team');
 
     expect(countTokens('away')).toBe(11);
+  });
+
+  it('shortens the label of the away team button for large text', async () => {
+    Dimensions.set({ window: { width: 320, height: 568, scale: 2, fontScale: 2 } });
+
+    await launchBoard();
+
+    expect(screen.getByLabelText('Add away team')).toHaveTextContent('+ Away');
   });
 
   it('removes the away team', async () => {
@@ -129,7 +138,7 @@ describe('the token sheet', () => {
     expect(screen.queryByTestId('token-home-9')).toBeNull();
   });
 
-  it('asks before it drops typed text', async () => {
+  it('asks before it discards typed text', async () => {
     await enterText('Label', 'ST');
 
     await pressControl('Close');

@@ -38,7 +38,7 @@ export function EmptyState({
         <Text variant="title" role="heading" align="center">
           {title}
         </Text>
-        <Text color="textSubdued" align="center">
+        <Text color="textSubdued" align="center" style={styles.message}>
           {message}
         </Text>
       </View>
@@ -71,5 +71,6 @@ const styles = StyleSheet.create({
   iconCard: { marginBottom: spacing.xs, transform: [{ rotate: '-4deg' }] },
   iconCardContent: { flexGrow: 0, padding: spacing.lg },
   texts: { width: '100%', maxWidth: 400, gap: spacing.sm },
+  message: { maxWidth: 320, alignSelf: 'center' },
   actions: { width: '100%', maxWidth: 280, gap: spacing.md },
 });

@@ -56,6 +56,7 @@ function SheetPanel({
   const isKeyboardVisible = useIsKeyboardVisible();
   // Above the keyboard of a phone in landscape there is room for one field and its buttons only.
   const isTitleHidden = isKeyboardVisible && isLandscape && !isTablet;
+  const isFooterBelow = Boolean(footer) && !isTitleHidden;
   const paddingBottom = isKeyboardVisible ? 0 : insets.bottom;
 
   useAnnouncement(title);
@@ -95,7 +96,10 @@ function SheetPanel({
           </View>
         )}
         <View style={[styles.body, isTitleHidden && styles.inlineBody]}>
-          <FormScrollView bounces={false} contentContainerStyle={styles.content}>
+          <FormScrollView
+            bounces={false}
+            contentContainerStyle={[styles.content, isFooterBelow && styles.contentAboveFooter]}
+          >
             {children}
           </FormScrollView>
           {footer ? (
@@ -131,6 +135,7 @@ const useStyles = createThemedStyles(colors => ({
   body: { flexShrink: 1 },
   inlineBody: { flexDirection: 'row' },
   content: { padding: spacing.lg, paddingTop: spacing.sm, gap: spacing.md },
-  footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  inlineFooter: { width: '45%', alignItems: 'flex-end', paddingLeft: 0 },
+  contentAboveFooter: { paddingBottom: spacing.sm },
+  footer: { flexDirection: 'row', gap: spacing.md, padding: spacing.lg, paddingTop: spacing.md },
+  inlineFooter: { width: '45%', alignItems: 'flex-end', paddingLeft: 0, paddingTop: 0 },
 }));

@@ -25,7 +25,7 @@ export function useFieldBoxStyle({
 
 const useStyles = createThemedStyles(colors => ({
   box: {
-    minHeight: 50,
+    minHeight: sizes.field,
     flexDirection: 'row',
     alignItems: 'center',
     borderWidth: sizes.border,

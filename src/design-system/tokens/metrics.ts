@@ -8,6 +8,7 @@ export const sizes = {
   border: 2,
   shadowOffset: 3,
   header: 56,
+  field: 50,
   /** The widest that a single column of content grows. */
   contentWidth: 680,
   /** The widest that a multi-column layout grows. */

@@ -21,7 +21,7 @@ function ScrollableArea({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function EmptyTactics({ onOpen }: EmptySegmentProps): ReactElement {
-  const { hasSidebar } = useHistoryLayout();
+  const { isWide: hasSidebar } = useHistoryLayout();
   return (
     <ScrollableArea>
       <EmptyState
@@ -36,7 +36,7 @@ export function EmptyTactics({ onOpen }: EmptySegmentProps): ReactElement {
 }
 
 export function EmptyMatches({ onOpen }: EmptySegmentProps): ReactElement {
-  const { hasSidebar } = useHistoryLayout();
+  const { isWide: hasSidebar } = useHistoryLayout();
   return (
     <ScrollableArea>
       <EmptyState

@@ -29,7 +29,7 @@ const SEGMENTS: Segment<SegmentName>[] = [
 ];
 
 export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElement {
-  const { hasSidebar } = useHistoryLayout();
+  const { isWide } = useHistoryLayout();
   const openMatchDay = useOpenMatchDay();
   const isLoaded = useLaunchStore(state => state.isHistoryLoaded);
   const hasTactics = useTacticStore(state => state.tacticsById.size > 0);
@@ -45,6 +45,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
 
   const isTactics = segment === 'tactics';
   const hasRecords = isLoaded && (isTactics ? hasTactics : hasMatches);
+  // Tactics have no summary that would fill a sidebar, so their controls form a row above the list.
+  const hasSidebar = isWide && isLoaded && !(isTactics && hasTactics);
+  const hasControlRow = isWide && !hasSidebar;
 
   function selectSegment(nextSegment: SegmentName): void {
     setSegment(nextSegment);
@@ -65,9 +68,9 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     }
   }
 
-  function renderSidebarFooter(): ReactElement | null {
+  function renderSidebarFooter(): ReactElement {
     if (hasRecords) {
-      return isTactics ? null : <SeasonCard />;
+      return <SeasonCard />;
     }
     return isTactics ? <PitchIllustration /> : <ScoreboardIllustration />;
   }
@@ -103,23 +106,27 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
         </Header>
       }
     >
-      <View style={[styles.controls, hasSidebar && styles.sidebar]}>
+      <View
+        style={[styles.controls, hasSidebar && styles.sidebar, hasControlRow && styles.controlRow]}
+      >
         <SegmentedControl
           label="Show"
           segments={SEGMENTS}
           value={segment}
+          style={hasControlRow && styles.rowSegments}
           onChange={selectSegment}
         />
         {hasRecords && (
           <SearchField
             label={isTactics ? 'Search tactics' : 'Search teams'}
             query={query}
+            style={hasControlRow && styles.fill}
             onChange={setQuery}
           />
         )}
-        {hasSidebar && isLoaded && renderSidebarFooter()}
+        {hasSidebar && renderSidebarFooter()}
       </View>
-      <View style={styles.list}>{renderContent()}</View>
+      <View style={styles.fill}>{renderContent()}</View>
     </Screen>
   );
 }
@@ -129,5 +136,7 @@ const styles = StyleSheet.create({
   sidebarContent: { flexDirection: 'row' },
   controls: { padding: spacing.lg, paddingBottom: spacing.sm, gap: spacing.md },
   sidebar: { width: SIDEBAR_WIDTH, paddingRight: 0 },
-  list: { flex: 1 },
+  controlRow: { flexDirection: 'row', gap: spacing.lg },
+  rowSegments: { width: SIDEBAR_WIDTH - spacing.lg },
+  fill: { flex: 1 },
 });

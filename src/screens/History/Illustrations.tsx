@@ -13,7 +13,7 @@ const BLANK_SCOREBOARD = { homeName: 'Home', awayName: 'Away', homeScore: 0, awa
 /** Returns the height that an illustration can take, above its text or in the sidebar. */
 function useIllustrationHeight(): number {
   const { isShort, isTablet } = useWindowLayout();
-  const { hasSidebar } = useHistoryLayout();
+  const { isWide: hasSidebar } = useHistoryLayout();
   if (hasSidebar) {
     return 170;
   }

@@ -14,7 +14,7 @@ import { NoResults } from './EmptyStates';
 import { MatchRow } from './MatchRow';
 import { RecordList, type SegmentListProps } from './RecordList';
 import { RowFrame, type RowPosition } from './RowFrame';
-import { useHistoryLayout } from './useHistoryLayout';
+import { SIDEBAR_WIDTH, useHistoryLayout } from './useHistoryLayout';
 import { useTodayMs } from './useTodayMs';
 
 const MIN_WIDE_ROW_WIDTH = 560;
@@ -54,7 +54,8 @@ export function MatchList({ query, onClearQuery }: SegmentListProps): ReactEleme
   );
   const todayMs = useTodayMs();
   const swipeState = useSwipeState();
-  const { hasSidebar, rowWidth } = useHistoryLayout();
+  const { isWide: hasSidebar, contentWidth } = useHistoryLayout();
+  const rowWidth = hasSidebar ? contentWidth - SIDEBAR_WIDTH : contentWidth;
   const isWide = rowWidth >= MIN_WIDE_ROW_WIDTH;
 
   const renderItem = useCallback<ListRenderItem<ListItem>>(

@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { IconButton, TextField } from '../../design-system';
 
 interface SearchFieldProps {
   label: string;
   query: string;
+  style?: StyleProp<ViewStyle>;
   onChange(query: string): void;
 }
 
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({ label, query, style, onChange }: SearchFieldProps): ReactElement {
   return (
     <TextField
       label={label}
@@ -23,6 +25,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
           <IconButton icon="close" label="Clear search" onPress={() => onChange('')} />
         )
       }
+      style={style}
       onChangeText={onChange}
     />
   );

@@ -14,19 +14,31 @@ import { TACTIC_ROW_PADDING, TacticRow } from './TacticRow';
 import { useHistoryLayout } from './useHistoryLayout';
 import { useTodayMs } from './useTodayMs';
 
-const MIN_TILE_WIDTH = 300;
-const TILE_GAP = spacing.lg;
+const MIN_COLUMN_WIDTH = 300;
+const MIN_LARGE_THUMBNAIL_ROW_WIDTH = 320;
+const CELL_GAP = spacing.lg;
 
-/** A tablet shows a grid of tiles; a phone shows one column of rows. */
-function useTacticGrid(): { columnCount: number; thumbnailWidth: number } {
-  const { isTablet, isNarrow } = useWindowLayout();
-  const { rowWidth } = useHistoryLayout();
-  const columnCount = Math.floor((rowWidth + TILE_GAP) / (MIN_TILE_WIDTH + TILE_GAP));
-  if (!isTablet || columnCount < 2) {
-    return { columnCount: 1, thumbnailWidth: isNarrow ? 90 : 120 };
+interface TacticGrid {
+  columnCount: number;
+  isTile: boolean;
+  thumbnailWidth: number;
+}
+
+/** A tablet shows a grid of tiles. A phone shows rows, in two columns if it is in landscape. */
+function useTacticGrid(): TacticGrid {
+  const { isTablet } = useWindowLayout();
+  const { contentWidth } = useHistoryLayout();
+  const columnCount = Math.max(
+    1,
+    Math.floor((contentWidth + CELL_GAP) / (MIN_COLUMN_WIDTH + CELL_GAP)),
+  );
+  const columnWidth = (contentWidth + CELL_GAP) / columnCount - CELL_GAP;
+  if (isTablet && columnCount > 1) {
+    const thumbnailWidth = columnWidth - 2 * (sizes.border + TACTIC_ROW_PADDING);
+    return { columnCount, isTile: true, thumbnailWidth };
   }
-  const tileWidth = (rowWidth + TILE_GAP) / columnCount - TILE_GAP;
-  return { columnCount, thumbnailWidth: tileWidth - 2 * (sizes.border + TACTIC_ROW_PADDING) };
+  const thumbnailWidth = columnWidth < MIN_LARGE_THUMBNAIL_ROW_WIDTH ? 90 : 120;
+  return { columnCount, isTile: false, thumbnailWidth };
 }
 
 function getTacticId(tactic: Tactic): string {
@@ -39,26 +51,25 @@ export function TacticList({ query, onClearQuery }: SegmentListProps): ReactElem
   const tactics = useMemo(() => searchTactics(sortedTactics, query), [sortedTactics, query]);
   const todayMs = useTodayMs();
   const swipeState = useSwipeState();
-  const { hasSidebar } = useHistoryLayout();
-  const { columnCount, thumbnailWidth } = useTacticGrid();
+  const { columnCount, isTile, thumbnailWidth } = useTacticGrid();
   const isGrid = columnCount > 1;
   const lastIndex = tactics.length - 1;
 
   const renderTactic = useCallback<ListRenderItem<Tactic>>(
     ({ item, index }) => (
-      <View style={isGrid ? styles.tileCell : styles.rowCell}>
+      <View style={isGrid ? styles.gridCell : styles.rowCell}>
         <RowFrame isFirst={isGrid || index === 0} isLast={isGrid || index === lastIndex}>
           <TacticRow
             tactic={item}
             todayMs={todayMs}
             thumbnailWidth={thumbnailWidth}
-            isTile={isGrid}
+            isTile={isTile}
             swipeState={swipeState}
           />
         </RowFrame>
       </View>
     ),
-    [isGrid, lastIndex, todayMs, thumbnailWidth, swipeState],
+    [isGrid, isTile, lastIndex, todayMs, thumbnailWidth, swipeState],
   );
 
   if (tactics.length === 0) {
@@ -70,7 +81,7 @@ export function TacticList({ query, onClearQuery }: SegmentListProps): ReactElem
       query={query}
       swipeState={swipeState}
       numColumns={columnCount}
-      contentContainerStyle={[styles.list, hasSidebar && styles.sidebarList]}
+      contentContainerStyle={styles.list}
       keyExtractor={getTacticId}
       renderItem={renderTactic}
     />
@@ -79,11 +90,10 @@ export function TacticList({ query, onClearQuery }: SegmentListProps): ReactElem
 
 const styles = StyleSheet.create({
   list: {
-    paddingHorizontal: spacing.lg - TILE_GAP / 2,
+    paddingHorizontal: spacing.lg - CELL_GAP / 2,
     paddingTop: spacing.xs,
     paddingBottom: spacing.lg,
   },
-  sidebarList: { paddingTop: spacing.lg },
-  rowCell: { paddingHorizontal: TILE_GAP / 2 },
-  tileCell: { paddingHorizontal: TILE_GAP / 2, paddingBottom: TILE_GAP },
+  rowCell: { paddingHorizontal: CELL_GAP / 2 },
+  gridCell: { paddingHorizontal: CELL_GAP / 2, paddingBottom: CELL_GAP },
 });

@@ -47,6 +47,7 @@ export const scenes: Scene[] = [
   createBoardScene('line-types', ['Arrow', 'Steps'], revealLineTypes),
   createBoardScene('erase', ['More', 'Free kick', 'Erase']),
   createBoardScene('half-pitch', ['More', 'Defending corner', 'More', 'Own half']),
+  createBoardScene('attacking-half', ['More', 'Attacking corner', 'More', 'Attacking half']),
   createBoardScene('seven-a-side-goal-kick', [
     ...['Formation 4-4-2', '7 a side', '2-3-1'],
     ...['More', 'Goal kick', 'More', 'Build-out lines'],

@@ -5,6 +5,7 @@ import {
   Field,
   SegmentedControl,
   Sheet,
+  sizes,
   spacing,
   Text,
   TextField,
@@ -67,6 +68,7 @@ export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactEl
         label="Team"
         segments={TEAM_SEGMENTS}
         value={team}
+        style={isLandscape && styles.inlineTeam}
         onChange={setTeam}
       />
     </Field>
@@ -132,4 +134,5 @@ export function TokenSheet({ token, onEdit, onClose }: TokenSheetProps): ReactEl
 const styles = StyleSheet.create({
   fields: { flexDirection: 'row', gap: spacing.md },
   field: { flex: 1 },
+  inlineTeam: { minHeight: sizes.field },
 });

@@ -8,6 +8,7 @@ import { createProjection, type Projection, type Size } from '../../../domain/ge
 import type { Orientation } from '../../../domain/tactic/schema';
 import type { Pen } from '../pen';
 import { createPieceAccessibility } from './createPieceAccessibility';
+import { HalfPitchLayout } from './HalfPitchLayout';
 import { useBoardGesture } from './useBoardGesture';
 import { usePrimaryTouch } from './usePrimaryTouch';
 import { ZoneHandle, ZoneOutline } from './ZoneHandle';
@@ -82,13 +83,20 @@ export function BoardSurface(props: BoardSurfaceProps): ReactElement {
     () => createProjection({ width, height }, orientation, pitchView),
     [width, height, orientation, pitchView],
   );
+  const board = projection.scale > 0 && <TouchableBoard {...props} projection={projection} />;
   return (
     <View
       testID="board-area"
       style={styles.area}
       onLayout={event => setBoxSize(event.nativeEvent.layout)}
     >
-      {projection.scale > 0 && <TouchableBoard {...props} projection={projection} />}
+      {pitchView === 'full' ? (
+        board
+      ) : (
+        <HalfPitchLayout projection={projection} boxSize={{ width, height }}>
+          {board}
+        </HalfPitchLayout>
+      )}
     </View>
   );
 }

@@ -17,12 +17,15 @@ export function MoveOptions({
   isVertical,
   onOpenFormations,
 }: OptionsProps & { onOpenFormations(): void }): ReactElement {
-  const { isNarrow, fontScale } = useWindowLayout();
-  const hasIcons = !isNarrow && fontScale <= 1;
+  const { isNarrow, isTablet, fontScale } = useWindowLayout();
+  const hasShortLabel = !isTablet && fontScale > 1;
+  const hasIcons = !isNarrow && !hasShortLabel;
+  const hasAwayDot = hasShortLabel || (hasIcons && !isVertical);
   const hasAwayTeam = hasTeam(board, 'away');
   const awayTeamLabel = hasAwayTeam ? 'Remove away team' : 'Add away team';
+  const shortAwayTeamLabel = hasAwayTeam ? '− Away' : '+ Away';
   return (
-    <View style={isVertical ? styles.column : styles.row}>
+    <View style={[isVertical ? styles.column : styles.row, isNarrow && styles.narrowRow]}>
       <Chip
         label={board.formations.home}
         accessibleName={`Formation ${board.formations.home}`}
@@ -34,8 +37,9 @@ export function MoveOptions({
         onPress={() => editBoard((current, stepIndex) => addToken(current, stepIndex, 'home'))}
       />
       <Chip
-        label={awayTeamLabel}
-        leading={hasIcons && !isVertical && <View style={styles.awayDot} />}
+        label={hasShortLabel ? shortAwayTeamLabel : awayTeamLabel}
+        accessibleName={awayTeamLabel}
+        leading={hasAwayDot && <View style={styles.awayDot} />}
         onPress={() => editBoard(hasAwayTeam ? removeAwayTeam : addAwayTeam)}
       />
     </View>
@@ -51,7 +55,7 @@ export function EraseOptions({ editor, isVertical }: OptionsProps): ReactElement
         color="textSubdued"
         align="center"
         maxFontSizeMultiplier={1.15}
-        style={styles.hint}
+        style={[styles.hint, isVertical && styles.columnHint]}
       >
         Tap a line or equipment
       </Text>
@@ -66,7 +70,9 @@ export function EraseOptions({ editor, isVertical }: OptionsProps): ReactElement
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  narrowRow: { gap: spacing.xs },
   column: { gap: spacing.xs },
   hint: { maxWidth: 152 },
+  columnHint: { paddingHorizontal: spacing.lg },
   awayDot: { width: 12, height: 12, borderRadius: radii.pill, backgroundColor: teamColors.away },
 });
