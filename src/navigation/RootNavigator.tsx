@@ -35,7 +35,7 @@ function renderNavigatorLayout({ state, children }: NavigatorLayoutProps): React
   return (
     <>
       {children}
-      <DoubleTapGuard key={state.routes[state.index]?.key} />
+      <DoubleTapGuard contentKey={state.routes[state.index]?.key} />
     </>
   );
 }

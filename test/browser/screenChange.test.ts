@@ -1,13 +1,21 @@
 import type { Locator, Page } from 'playwright-core';
 import { openApp } from './helpers/openApp';
-import { getByTestId, getCenter, getControl, tapControl, tapTestId } from './helpers/touch';
+import {
+  getByTestId,
+  getCenter,
+  getControl,
+  tapControl,
+  tapTestId,
+  waitForDoubleTapGuard,
+} from './helpers/touch';
 
 /** Longer than the interval of a double tap. */
 const DELIBERATE_TAP_DELAY_MS = 300;
 
 /** Stops the page's timers once control accepts taps, so that no time passes between later taps. */
 async function pauseClockWhenReady(control: Locator) {
-  await control.tap({ trial: true });
+  await control.waitFor();
+  await waitForDoubleTapGuard(control.page());
   await control.page().clock.install();
   await control.page().clock.pauseAt(Date.now() + 60_000);
 }
@@ -42,7 +50,7 @@ it('ignores a tap on a screen that has just opened', async () => {
 it('counts both of two immediate taps within one screen', async () => {
   const page = await openMatchDay();
   await page.clock.runFor(DELIBERATE_TAP_DELAY_MS);
-  await page.getByTestId('double-tap-guard').first().waitFor({ state: 'detached' });
+  await waitForDoubleTapGuard(page);
 
   await tapImmediately(getByTestId(page, 'home-score-increment'));
   await tapImmediately(getByTestId(page, 'home-score-increment'));

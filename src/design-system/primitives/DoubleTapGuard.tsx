@@ -3,17 +3,27 @@ import { StyleSheet, View } from 'react-native';
 
 const DOUBLE_TAP_INTERVAL_MS = 250;
 
+interface DoubleTapGuardProps {
+  /** Identifies the controls that are shown, for example by the key of a route. */
+  contentKey: string | undefined;
+}
+
 /**
- * Covers its parent briefly after mounting, so that the second tap of a double tap cannot press a
- * control that the first tap made appear. Render it after those controls. To restart it when they
- * change, give it a key that identifies them.
+ * Covers its parent briefly after contentKey changes, so that the second tap of a double tap cannot
+ * press a control that the first tap made appear. Render it after those controls.
  */
-export function DoubleTapGuard(): ReactElement | null {
-  const [isActive, setIsActive] = useState(true);
+export function DoubleTapGuard({ contentKey }: DoubleTapGuardProps): ReactElement | null {
+  const [unguardedKey, setUnguardedKey] = useState(contentKey);
+  const isActive = contentKey !== unguardedKey;
+
   useEffect(() => {
-    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    if (!isActive) {
+      return undefined;
+    }
+    const timeoutId = setTimeout(() => setUnguardedKey(contentKey), DOUBLE_TAP_INTERVAL_MS);
     return () => clearTimeout(timeoutId);
-  }, []);
+  }, [isActive, contentKey]);
+
   return isActive ? (
     <View testID="double-tap-guard" collapsable={false} style={StyleSheet.absoluteFill} />
   ) : null;

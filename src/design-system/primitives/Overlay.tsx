@@ -32,7 +32,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       return nextOverlays;
     });
   }, []);
-  const topLayerId = Array.from(overlays.keys()).pop() ?? 'content';
+  const topOverlayId = Array.from(overlays.keys()).pop();
 
   return (
     <OverlayContext value={setOverlay}>
@@ -49,7 +49,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           {content}
         </View>
       ))}
-      <DoubleTapGuard key={`above ${topLayerId}`} />
+      <DoubleTapGuard contentKey={topOverlayId} />
     </OverlayContext>
   );
 }

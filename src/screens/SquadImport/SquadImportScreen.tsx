@@ -100,14 +100,17 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
   if (step === 'input' || rows === null) {
     const previewButton = <Button label="Preview" isDisabled={!hasText} onPress={showPreview} />;
     return (
-      <ActionScreen
-        key="input"
-        header={header}
-        intro={hasSideActions && <PasteInstructions />}
-        actions={previewButton}
-      >
-        <ListInput text={text} error={error} onChangeText={changeText} onError={setError} />
-      </ActionScreen>
+      <>
+        <ActionScreen
+          key="input"
+          header={header}
+          intro={hasSideActions && <PasteInstructions />}
+          actions={previewButton}
+        >
+          <ListInput text={text} error={error} onChangeText={changeText} onError={setError} />
+        </ActionScreen>
+        <DoubleTapGuard contentKey="input" />
+      </>
     );
   }
 
@@ -130,7 +133,7 @@ export function SquadImportScreen({ navigation }: ScreenProps<'SquadImport'>): R
       <ActionScreen key="preview" header={header} actions={saveButton}>
         <ImportPreview reviews={reviews} squadPlayers={players} onChangeRows={setRows} />
       </ActionScreen>
-      <DoubleTapGuard />
+      <DoubleTapGuard contentKey="preview" />
     </>
   );
 }

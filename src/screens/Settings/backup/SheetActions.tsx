@@ -20,7 +20,7 @@ export function SheetActions({ secondary, primary }: SheetActionsProps): ReactEl
     <>
       {secondary && <Button {...secondary} variant="secondary" style={!primary && styles.fill} />}
       {primary && <Button {...primary} testID="dialog-confirm" style={styles.fill} />}
-      <DoubleTapGuard key={`${secondary?.label} ${primary?.label}`} />
+      <DoubleTapGuard contentKey={`${secondary?.label} ${primary?.label}`} />
     </>
   );
 }
