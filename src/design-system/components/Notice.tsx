@@ -34,10 +34,11 @@ const useStyles = createThemedStyles(colors => ({
     gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.xs,
+    paddingVertical: spacing.xs,
     borderWidth: sizes.border,
     borderColor: colors.outline,
     borderRadius: radii.md,
     backgroundColor: colors.highlightMuted,
   },
-  message: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.md },
+  message: { flex: 1, paddingRight: spacing.sm, paddingVertical: spacing.sm },
 }));

@@ -64,7 +64,7 @@ const useStyles = createThemedStyles(colors => ({
   segment: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
     borderWidth: sizes.border,
     borderColor: colors.divider,
     borderRadius: radii.pill,

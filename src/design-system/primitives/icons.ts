@@ -15,6 +15,7 @@ import FileTextIcon from 'lucide-react-native/icons/file-text';
 import FilmIcon from 'lucide-react-native/icons/film';
 import FlagIcon from 'lucide-react-native/icons/flag';
 import FlipVertical2Icon from 'lucide-react-native/icons/flip-vertical-2';
+import FootballIcon from 'lucide-react-native/icons/football';
 import HardDriveIcon from 'lucide-react-native/icons/hard-drive';
 import HistoryIcon from 'lucide-react-native/icons/history';
 import ImageDownIcon from 'lucide-react-native/icons/image-down';
@@ -44,7 +45,6 @@ import Undo2Icon from 'lucide-react-native/icons/undo-2';
 import UploadIcon from 'lucide-react-native/icons/upload';
 import UserPlusIcon from 'lucide-react-native/icons/user-plus';
 import UsersIcon from 'lucide-react-native/icons/users';
-import VolleyballIcon from 'lucide-react-native/icons/volleyball';
 import XIcon from 'lucide-react-native/icons/x';
 
 /** Semantic names, so that one meaning has one picture throughout the app. */
@@ -54,7 +54,7 @@ export const icons = {
   arrow: MoveUpRightIcon,
   back: ChevronLeftIcon,
   backUp: UploadIcon,
-  ball: VolleyballIcon,
+  ball: FootballIcon,
   calendar: CalendarIcon,
   close: XIcon,
   confirm: CheckIcon,

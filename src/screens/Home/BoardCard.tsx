@@ -8,15 +8,17 @@ import {
   sizes,
   spacing,
   Text,
+  useWindowLayout,
 } from '../../design-system';
 import { BoardPicture } from './BoardPicture';
 
 export function BoardCard({ onPress }: { onPress(): void }): ReactElement {
   const styles = useStyles();
+  const { isTablet } = useWindowLayout();
   return (
     <PressableCard style={styles.card} testID="open-board" onPress={onPress}>
       <BoardPicture />
-      <View style={styles.caption}>
+      <View style={[styles.caption, isTablet && styles.tabletCaption]}>
         <View style={styles.texts}>
           <Text variant="title">Tactics Board</Text>
           <Text variant="caption" color="textSubdued">
@@ -42,6 +44,7 @@ const useStyles = createThemedStyles(colors => ({
     borderTopWidth: sizes.border,
     borderTopColor: colors.outline,
   },
+  tabletCaption: { paddingHorizontal: spacing.xl, paddingVertical: spacing.lg },
   texts: { flex: 1 },
   iconBox: {
     padding: 9,

@@ -35,6 +35,7 @@ export function MenuTile({
       contentStyle={[
         styles.content,
         isShort && styles.shortContent,
+        isNarrow && styles.narrowContent,
         isTablet && styles.tabletContent,
       ]}
       testID={testID}
@@ -63,6 +64,8 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: 0, minHeight: 88 },
   content: { justifyContent: 'space-between', gap: spacing.md, padding: spacing.md },
   shortContent: { gap: 0, paddingVertical: spacing.sm },
+  // The titles of both tiles stay level when only one caption has two lines.
+  narrowContent: { justifyContent: 'flex-start' },
   tabletContent: { gap: spacing.xxl, padding: spacing.xl },
   icon: { alignSelf: 'flex-start' },
 });
