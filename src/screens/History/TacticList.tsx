@@ -15,7 +15,6 @@ import { useHistoryLayout } from './useHistoryLayout';
 import { useTodayMs } from './useTodayMs';
 
 const MIN_COLUMN_WIDTH = 300;
-const MIN_LARGE_THUMBNAIL_ROW_WIDTH = 320;
 const CELL_GAP = spacing.lg;
 
 interface TacticGrid {
@@ -26,18 +25,19 @@ interface TacticGrid {
 
 /** A tablet shows a grid of tiles. A phone shows rows, in two columns if it is in landscape. */
 function useTacticGrid(): TacticGrid {
-  const { isTablet } = useWindowLayout();
+  const { isTablet, isNarrow, fontScale } = useWindowLayout();
   const { contentWidth } = useHistoryLayout();
+  const minColumnWidth = MIN_COLUMN_WIDTH * (isTablet ? 1 : Math.max(1, fontScale));
   const columnCount = Math.max(
     1,
-    Math.floor((contentWidth + CELL_GAP) / (MIN_COLUMN_WIDTH + CELL_GAP)),
+    Math.floor((contentWidth + CELL_GAP) / (minColumnWidth + CELL_GAP)),
   );
-  const columnWidth = (contentWidth + CELL_GAP) / columnCount - CELL_GAP;
   if (isTablet && columnCount > 1) {
-    const thumbnailWidth = columnWidth - 2 * (sizes.border + TACTIC_ROW_PADDING);
+    const tileWidth = (contentWidth + CELL_GAP) / columnCount - CELL_GAP;
+    const thumbnailWidth = tileWidth - 2 * (sizes.border + TACTIC_ROW_PADDING);
     return { columnCount, isTile: true, thumbnailWidth };
   }
-  const thumbnailWidth = columnWidth < MIN_LARGE_THUMBNAIL_ROW_WIDTH ? 90 : 120;
+  const thumbnailWidth = isNarrow || columnCount > 1 ? 90 : 120;
   return { columnCount, isTile: false, thumbnailWidth };
 }
 

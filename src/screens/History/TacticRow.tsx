@@ -24,7 +24,7 @@ interface TacticRowProps {
 function formatDetails(tactic: Tactic, todayMs: number): string {
   const date = formatRelativeDate(tactic.updatedAt, todayMs);
   const stepCount = getSteps(tactic).length;
-  return stepCount > 1 ? `${date} · ${stepCount} steps` : date;
+  return stepCount > 1 ? `${date} · ${stepCount}\u00a0steps` : date;
 }
 
 export function TacticRow({

@@ -23,7 +23,7 @@ export function BackupCard({ fileName, detail, backup }: BackupCardProps): React
       <View style={styles.fileRow}>
         <Icon name="file" color="onScorePanel" />
         <View style={styles.fill}>
-          <Text variant="control" color="onScorePanel" numberOfLines={2}>
+          <Text variant="control" color="onScorePanel" numberOfLines={1} ellipsizeMode="middle">
             {fileName}
           </Text>
           <Text variant="caption" color="onScorePanelSubdued">
