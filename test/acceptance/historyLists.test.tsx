@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { formatMonthHeading } from '../../src/domain/history/dates';
 import { createSquadFixture, createTacticFixture } from '../fixtures/records';
 import {
   createFinishedMatch,
@@ -113,7 +114,11 @@ describe('matches', () => {
 
     await openHistory('Matches');
 
-    expect(screen.getAllByRole('heading', { name: /202[67]/ })).toHaveLength(2);
+    for (const { playedAt } of [DECEMBER_MATCH, LIVE_MATCH]) {
+      expect(screen.getAllByRole('heading', { name: formatMonthHeading(playedAt) })).toHaveLength(
+        1,
+      );
+    }
   });
 
   it('runs the clock of a live match', async () => {

@@ -5,6 +5,7 @@ import { createMatchFixture, createSquadFixture, createTacticFixture } from '../
 import { advanceTime, enterText, pressControl, pressTestId } from '../helpers/launchApp';
 import { launchSettings } from '../helpers/settings';
 
+const DOUBLE_TAP_INTERVAL_MS = 250;
 const BACKUP_TEXT = readStoredFixture('backup-v1.json');
 const TACTIC_TEXT = createBackupText({ tactics: [createTacticFixture()] });
 const HUNDRED_TACTICS = Array.from({ length: 100 }, (_, index) =>
@@ -99,6 +100,17 @@ describe('Restore', () => {
     expect(screen.getByRole('progressbar', { name: 'Restoring' })).toHaveAccessibilityValue({
       now: 50,
     });
+  });
+
+  it('guards Stop against the second tap of a double tap on Restore', async () => {
+    const services = await launchSettings();
+    await pickFile(services, createBackupText({ tactics: HUNDRED_TACTICS }));
+    await advanceTime(DOUBLE_TAP_INTERVAL_MS);
+    blockSecondWrite(services);
+
+    await pressTestId('dialog-confirm');
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
   });
 
   it('reports that a stopped restore is incomplete', async () => {
