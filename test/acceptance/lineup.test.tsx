@@ -125,6 +125,16 @@ describe('choosing a line-up', () => {
 });
 
 describe('substitutions', () => {
+  it('guards Undo against a double tap on the team sheet’s Save', async () => {
+    await openLiveLineup();
+    await pressControl('Edit starting line-up');
+    await advanceTime(1_000);
+
+    await pressTestId('lineup-save');
+
+    expect(screen.getByTestId('double-tap-guard')).toBeOnTheScreen();
+  });
+
   it.each([
     ['outgoing', ['Ruby', 'Ava']],
     ['incoming', ['Ava', 'Ruby']],

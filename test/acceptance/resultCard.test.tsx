@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { formatDateWithWeekday } from '../../src/domain/history/dates';
 import type { Match } from '../../src/domain/match/schema';
 import { createFinishedMatch, launchMatchDetail } from '../helpers/history';
 import { advanceTime, pressControl } from '../helpers/launchApp';
@@ -62,7 +63,7 @@ describe('result card', () => {
     await pressControl(/^Leave the score off/);
 
     expect(screen.getByTestId('result-card-preview')).toHaveTextContent(
-      /^Match day.+2027LionsvTigersChalkwhistle$/,
+      `Match day${formatDateWithWeekday(createFinishedMatch().playedAt)}LionsvTigersChalkwhistle`,
     );
   });
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Button, EmptyState, Screen } from '../../design-system';
+import { Button, DoubleTapGuard, EmptyState, Screen } from '../../design-system';
 import { useSquadStore } from '../../state/hooks';
 import type { ScreenProps } from '../routes';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
@@ -29,17 +29,23 @@ export function LineupScreen({ navigation }: ScreenProps<'Lineup'>): ReactElemen
       </Screen>
     );
   }
-  if (match.lineup === null || isEditing) {
-    // The key discards unsaved choices when the line-up is removed.
-    const key = match.lineup === null ? 'new' : 'correction';
-    return <TeamSheetEditor key={key} onClose={() => setIsEditing(false)} />;
-  }
+  const { lineup } = match;
+  const isRotationShown = lineup !== null && !isEditing;
+  // The key discards unsaved choices when the line-up is removed.
+  const editorKey = lineup === null ? 'new' : 'correction';
   return (
-    <RotationView
-      match={match}
-      lineup={match.lineup}
-      squadPlayers={squadPlayers}
-      onEdit={() => setIsEditing(true)}
-    />
+    <>
+      {isRotationShown ? (
+        <RotationView
+          match={match}
+          lineup={lineup}
+          squadPlayers={squadPlayers}
+          onEdit={() => setIsEditing(true)}
+        />
+      ) : (
+        <TeamSheetEditor key={editorKey} onClose={() => setIsEditing(false)} />
+      )}
+      <DoubleTapGuard contentKey={isRotationShown ? 'rotation' : 'editor'} />
+    </>
   );
 }
