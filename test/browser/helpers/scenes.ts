@@ -1,6 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import type { Page } from 'playwright-core';
+import { darkColors } from '../../../src/design-system/tokens/colors';
 
 /** One screen, sheet, dialog or state. Each file of ../scenes exports an array named scenes. */
 export interface Scene {
@@ -31,9 +32,16 @@ export async function showScene(page: Page, scene: Scene) {
 /** Changes the system theme and waits until the app has rendered it. */
 export async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
   await page.emulateMedia({ colorScheme });
-  // The media query's change event precedes the next frame, and React renders before the page idles.
-  await page.evaluate(() => new Promise(requestAnimationFrame));
-  await page.evaluate(
-    () => new Promise(resolve => requestIdleCallback(resolve, { timeout: 1000 })),
+  // Only the dark background identifies the theme, since the result card is light in both.
+  await page.waitForFunction(
+    ({ darkBackground, isDarkExpected }) => {
+      const { style } = document.createElement('div');
+      style.backgroundColor = darkBackground;
+      const isDark = Array.from(document.querySelectorAll('#root div')).some(
+        element => getComputedStyle(element).backgroundColor === style.backgroundColor,
+      );
+      return isDark === isDarkExpected;
+    },
+    { darkBackground: darkColors.background, isDarkExpected: colorScheme === 'dark' },
   );
 }
