@@ -25,6 +25,15 @@ describe('search', () => {
     expect(getRowTitles('match-row')).toEqual(['Lions 2–1 Rovers']);
   });
 
+  it('ignores a late layout event of a row that the query removed', async () => {
+    await searchTactics('');
+    const { onLayout } = screen.getAllByTestId('history-cell')[1].props;
+
+    await enterText('Search tactics', 'corner');
+
+    expect(() => onLayout({ nativeEvent: { layout: { width: 390, height: 96 } } })).not.toThrow();
+  });
+
   it('says when nothing is found', async () => {
     await searchTactics('throw-in');
 

@@ -33,7 +33,44 @@ async function shareScorelessCard(page: Page) {
   return receiveDownload(page, () => tapControl(page, 'Share card'));
 }
 
+/**
+ * Replaces narrowQuery in the focused field with a broad query and enters it again, with a growing
+ * delay between the two, so that a keystroke interrupts each phase of the longer list's render.
+ */
+async function interruptListRenders(page: Page, narrowQuery: string) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setCPUThrottlingRate', { rate: 4 });
+  await page.evaluate(async query => {
+    async function enterQuery(text: string, delayMs: number) {
+      document.execCommand('selectAll');
+      document.execCommand('insertText', false, text);
+      await new Promise(resolve => setTimeout(resolve, delayMs));
+    }
+    await enterQuery(query, 200);
+    for (let delayMs = 0; delayMs <= 50; delayMs += 5) {
+      await enterQuery('r', delayMs);
+      await enterQuery(query, 200);
+    }
+  }, narrowQuery);
+}
+
 describe('History', () => {
+  it.each([
+    ['Tactics', 'Search tactics', 'Corner A', 'tactic-row'],
+    ['Matches', 'Search teams', 'Oak Park', 'match-row'],
+  ])('lists the %s of the last query after fast typing', async (segment, label, name, testID) => {
+    const page = await openApp({ query: 'sample=season' });
+    await openHistory(page, segment);
+    await tapControl(page, label);
+
+    await interruptListRenders(page, name);
+
+    await getByTestId(page, testID).nth(1).waitFor({ state: 'detached' });
+    expect(await getByTestId(page, testID).allTextContents()).toEqual([
+      expect.stringContaining(name),
+    ]);
+  });
+
   it('acceptance check 9: a match that is swiped and deleted stays deleted', async () => {
     const page = await openMatches('season');
 
