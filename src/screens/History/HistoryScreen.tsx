@@ -19,7 +19,6 @@ import { PitchIllustration, ScoreboardIllustration } from './Illustrations';
 import { MatchList } from './MatchList';
 import { SearchField } from './SearchField';
 import { TacticList } from './TacticList';
-import { useDelayedValue } from './useDelayedValue';
 import { SIDEBAR_WIDTH, useHistoryLayout } from './useHistoryLayout';
 
 type SegmentName = 'tactics' | 'matches';
@@ -39,8 +38,8 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>): ReactElem
     isLoaded && hasMatches && !hasTactics ? 'matches' : 'tactics',
   );
   const [query, setQuery] = useState('');
-  // Delaying the list's render keeps the search field responsive.
-  const listQuery = useDelayedValue(query);
+  // Deferring the list's render keeps the search field responsive.
+  const listQuery = useDeferredValue(query);
   // A list mounts in a task of its own, so that the tap that opens it gets a response first.
   const canMountList = useDeferredValue<SegmentName | null>(segment, null) === segment;
 

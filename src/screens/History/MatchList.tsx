@@ -1,5 +1,5 @@
 import type { ListRenderItem } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSwipeState } from '../../components/SwipeableRow';
 import { SectionLabel, spacing } from '../../design-system';
@@ -14,7 +14,6 @@ import { NoResults } from './EmptyStates';
 import { MatchRow } from './MatchRow';
 import { RecordList, type SegmentListProps } from './RecordList';
 import { RowFrame, type RowPosition } from './RowFrame';
-import { useDelayedValue } from './useDelayedValue';
 import { SIDEBAR_WIDTH, useHistoryLayout } from './useHistoryLayout';
 import { useTodayMs } from './useTodayMs';
 
@@ -47,7 +46,7 @@ function getItemType(item: ListItem): string {
 
 export function MatchList({ query, onClearQuery }: SegmentListProps): ReactElement {
   // The list stays mounted under Match Day, where a goal must show before the list is sorted again.
-  const matchesById = useDelayedValue(useMatchStore(state => state.matchesById));
+  const matchesById = useDeferredValue(useMatchStore(state => state.matchesById));
   const sortedMatches = useMemo(() => sortMatches([...matchesById.values()]), [matchesById]);
   const items = useMemo(
     () => createListItems(groupMatchesByMonth(searchMatches(sortedMatches, query))),
