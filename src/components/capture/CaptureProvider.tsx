@@ -59,7 +59,7 @@ export function CaptureProvider({ children }: { children: ReactNode }): ReactEle
   return (
     <CaptureContext value={captureImage}>
       {jobs[0] && (
-        <ThemeProvider key={jobs[0].id} appearance="light">
+        <ThemeProvider key={jobs[0].id} isDark={false}>
           <CaptureSurface job={jobs[0]} />
         </ThemeProvider>
       )}

@@ -91,7 +91,7 @@ export function ShareResultSheet({ match, onClose }: ShareResultSheetProps): Rea
           style={styles.preview}
           testID="result-card-preview"
         >
-          <ThemeProvider appearance="light">
+          <ThemeProvider isDark={false}>
             <ResultCard content={content} scale={previewSize / RESULT_CARD_SIZE} />
           </ThemeProvider>
         </View>
