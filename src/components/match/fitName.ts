@@ -1,3 +1,4 @@
+import { clampNumber } from '../../domain/shared/clampNumber';
 import { countCharacters } from '../../domain/text/text';
 
 /** A run without a line break opportunity. Chinese, Japanese and Korean break at any character. */
@@ -41,7 +42,7 @@ export function fitName(name: string, box: NameBox): NameFit {
   const fittedFontSize = width / (characterWidthEm * getBalancedLineLength(name));
   const longestWordWidth = getLongestWordLength(name) * characterWidthEm * minFontSize;
   return {
-    fontSize: Math.max(minFontSize, Math.min(fittedFontSize, maxFontSize)),
+    fontSize: clampNumber(fittedFontSize, minFontSize, maxFontSize),
     numberOfLines: longestWordWidth > width ? 1 : 2,
   };
 }

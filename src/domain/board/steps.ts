@@ -1,5 +1,7 @@
 import type { Board, Step } from './schema';
 
+export const EMPTY_STEP: Step = { tokens: [], strokes: [], items: [] };
+
 /** Returns every step of board in order. The result has at least one element. */
 export function getSteps({ tokens, strokes, items, laterSteps }: Board): Step[] {
   return [{ tokens, strokes, items }, ...laterSteps];

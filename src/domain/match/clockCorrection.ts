@@ -1,3 +1,4 @@
+import { clampNumber } from '../shared/clampNumber';
 import { PERIODS, type ClockReduction, type Match, type Period } from './schema';
 
 /** Adds adjustmentMs to elapsedMs and period, and shiftsMs[index] to each substitution's time. */
@@ -54,7 +55,7 @@ function shortenPeriod(
 ): Match {
   const removalStartMs = getPeriodEndMs(match, period) - durationMs;
   const substitutionShiftsMs = getSubstitutionTimesMs(match).map(timeMs =>
-    Math.min(Math.max(0, timeMs - removalStartMs), durationMs),
+    clampNumber(timeMs - removalStartMs, 0, durationMs),
   );
   const reduction: ClockReduction = { mistimedPeriod, period, durationMs, substitutionShiftsMs };
   const shiftsMs = substitutionShiftsMs.map(shiftMs => -shiftMs);

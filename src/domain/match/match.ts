@@ -42,6 +42,10 @@ export function isUnfinished(match: Pick<Match, 'status'>): boolean {
   return match.status !== 'finished';
 }
 
+export function hasClockRun({ status, elapsedMs }: Match): boolean {
+  return status === 'live' || elapsedMs > 0;
+}
+
 /** Returns false for a match that was only prepared: it has no time, goals or cards. */
 export function hasKickedOff(match: Match): boolean {
   const { status, elapsedMs, homeScore, awayScore, events } = match;

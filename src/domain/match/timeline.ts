@@ -1,6 +1,7 @@
 import type { Team } from '../shared/schema';
 import { createSearchKey } from '../text/text';
 import { getGoals, isGoal } from './events';
+import { hasClockRun } from './match';
 import { compareMatchTimes, formatMatchTime } from './matchTime';
 import type { Score } from './result';
 import type { Goal, GoalKind, Match, MatchEvent, PeriodLengths } from './schema';
@@ -62,8 +63,7 @@ function formatScorerSummary(goals: Goal[], lengths: PeriodLengths): string {
 
 /** A clock that was never started gives every goal minute 1, which is not its real time. */
 function omitUnmeasuredTime(goal: Goal, match: Match): Goal {
-  const hasClockRun = match.status === 'live' || match.elapsedMs > 0;
-  return !hasClockRun && goal.time?.minute === 1 ? { ...goal, time: null } : goal;
+  return !hasClockRun(match) && goal.time?.minute === 1 ? { ...goal, time: null } : goal;
 }
 
 /**

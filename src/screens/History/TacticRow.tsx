@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SwipeableRow, type SwipeState } from '../../components/SwipeableRow';
 import { Icon, spacing, Text } from '../../design-system';
-import { getSteps } from '../../domain/board/steps';
+import { countSteps } from '../../domain/board/steps';
 import { formatRelativeDate } from '../../domain/history/dates';
 import type { Tactic } from '../../domain/tactic/schema';
 import { TacticThumbnail } from '../shared/tactic/TacticThumbnail';
@@ -23,7 +23,7 @@ interface TacticRowProps {
 /** Returns for example "4 Jan" or "Yesterday · 3 steps". */
 function formatDetails(tactic: Tactic, todayMs: number): string {
   const date = formatRelativeDate(tactic.updatedAt, todayMs);
-  const stepCount = getSteps(tactic).length;
+  const stepCount = countSteps(tactic);
   return stepCount > 1 ? `${date} · ${stepCount}\u00a0steps` : date;
 }
 

@@ -17,7 +17,7 @@ import {
   useConfirmation,
 } from '../../design-system';
 import { applyTeamSheet, setLineup } from '../../domain/lineup/teamSheet';
-import { getTeamName } from '../../domain/match/match';
+import { getTeamName, hasClockRun } from '../../domain/match/match';
 import { TEAMS, type Team } from '../../domain/shared/schema';
 import { formatCount } from '../../domain/text/text';
 import { useSquadStore } from '../../state/hooks';
@@ -44,7 +44,6 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
   const teamSheet = useTeamSheet(match, squad);
   const { team, entries, hasChanges } = teamSheet;
   const hasLineup = match.lineup !== null;
-  const hasKickedOff = match.status === 'live' || match.elapsedMs > 0;
   const presentCount = entries.filter(({ attendance }) => attendance !== 'absent').length;
   const starterCount = entries.filter(({ attendance }) => attendance === 'starter').length;
 
@@ -147,7 +146,7 @@ export function TeamSheetEditor({ onClose }: { onClose(): void }): ReactElement 
             />
           ))}
         </ListGroup>
-        {hasKickedOff && (
+        {hasClockRun(match) && (
           <Text variant="caption" color="textSubdued">
             Starters’ minutes count from kick-off.
           </Text>

@@ -16,6 +16,7 @@ import {
   startMatch,
   startPeriod,
 } from '../../domain/match/clock';
+import { hasClockRun } from '../../domain/match/match';
 import { useCurrentMatch } from '../shared/match/useCurrentMatch';
 import type { MatchDayLayout } from './useMatchDayLayout';
 
@@ -31,7 +32,7 @@ export function ClockActions({ layout }: { layout: MatchDayLayout }): ReactEleme
   const { fontScale, isTablet } = useWindowLayout();
   const { match, editMatch } = useCurrentMatch();
   const isLive = match.status === 'live';
-  const canReset = isLive || match.elapsedMs > 0;
+  const canReset = hasClockRun(match);
   const offeredPeriod = getOfferedPeriod(match);
   const isLarge = layout.buttonHeight >= LARGE_BUTTON_MIN_HEIGHT;
   const rowStyle = [styles.row, { minHeight: layout.buttonHeight }];

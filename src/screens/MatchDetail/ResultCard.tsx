@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { BoardView } from '../../components/board';
 import { fitName, type NameFit } from '../../components/match/fitName';
 import { useTheme, teamAccentColors, Text, type TextProps } from '../../design-system';
-import type { Step } from '../../domain/board/schema';
+import { EMPTY_STEP } from '../../domain/board/steps';
 import { createProjection } from '../../domain/geometry/projection';
 import type { ResultCardContent, ResultCardTeam } from '../../domain/history/resultCard';
 import { joinScorerSummaries } from '../../domain/match/timeline';
@@ -17,8 +17,6 @@ export const RESULT_CARD_SIZE = 540;
 const NAME_AND_SCORE_WIDTH = 374;
 const SCORE_DIGIT_WIDTH = 50;
 const UPPERCASE_CHARACTER_WIDTH_EM = 0.54;
-
-const EMPTY_STEP: Step = { tokens: [], strokes: [], items: [] };
 
 /** Lengths are design points multiplied by scale. */
 interface ScaledProps {

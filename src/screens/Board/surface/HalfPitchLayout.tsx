@@ -2,14 +2,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { BoardView } from '../../../components/board';
 import { radii } from '../../../design-system';
-import type { Step } from '../../../domain/board/schema';
+import { EMPTY_STEP } from '../../../domain/board/steps';
 import {
   getBoardSizeMetres,
   type Projection,
   type Size,
 } from '../../../domain/geometry/projection';
-
-const EMPTY_STEP: Step = { tokens: [], strokes: [], items: [] };
 
 interface HalfPitchLayoutProps {
   /** The projection of the visible half. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoardView } from '../../../components/board';
 import { sizes, spacing, Text, useWindowLayout } from '../../../design-system';
-import { getSteps } from '../../../domain/board/steps';
+import { countSteps } from '../../../domain/board/steps';
 import { createProjection } from '../../../domain/geometry/projection';
 import { formatDate } from '../../../domain/history/dates';
 import type { Tactic } from '../../../domain/tactic/schema';
@@ -21,7 +21,7 @@ export function TacticPreview({ tactic }: { tactic: Tactic }): ReactElement {
     height: height * BOARD_HEIGHT_FRACTION,
   };
   const orientation = tactic.pitchView === 'full' ? 'landscape' : 'portrait';
-  const stepSummary = formatCount(getSteps(tactic).length, 'step');
+  const stepSummary = formatCount(countSteps(tactic), 'step');
   return (
     <View style={[styles.preview, isLandscape && styles.row]}>
       <BoardView

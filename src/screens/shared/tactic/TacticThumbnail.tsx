@@ -3,14 +3,13 @@ import { Image, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { BoardView } from '../../../components/board';
 import { createThemedStyles, pitchColors, radii } from '../../../design-system';
-import type { Step } from '../../../domain/board/schema';
+import { EMPTY_STEP } from '../../../domain/board/steps';
 import { createProjection } from '../../../domain/geometry/projection';
 import type { Tactic } from '../../../domain/tactic/schema';
 import { THUMBNAIL_SIZE, useThumbnailQueue } from './ThumbnailGenerator';
 
 /** A row that scrolls past within this time requests no thumbnail. */
 const REQUEST_DELAY_MS = 300;
-const EMPTY_STEP: Step = { tokens: [], strokes: [], items: [] };
 
 const PlaceholderPitch = memo(function PlaceholderPitchContent({
   width,
